@@ -1,0 +1,5 @@
+export type * from './schema.gen';
+export * from './apiError';
+export * from './httpClient';
+export * from './limits.gen';
+export * from './paging';
