@@ -1,0 +1,30 @@
+// Command dorobar is the production server and its administration commands.
+package main
+
+import (
+	"context"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/spf13/cobra"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := newRootCommand().ExecuteContext(ctx)
+	stop()
+	if err != nil {
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cobra.Command {
+	command := &cobra.Command{
+		Use:          "dorobar",
+		Short:        "The Dorobar server",
+		SilenceUsage: true,
+	}
+	command.AddCommand(newServeCommand(), newMigrateCommand())
+	return command
+}

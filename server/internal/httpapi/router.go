@@ -1,0 +1,86 @@
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+	"time"
+
+	"github.com/gin-contrib/cors"
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"dorobar.app/server/api"
+	"dorobar.app/server/internal/apperror"
+	"dorobar.app/server/internal/webpage"
+)
+
+const minCompressedBytes = 1024
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewHandler returns the handler of the API, the WebSocket and pages.
+func NewHandler(server *Server, pages *webpage.Handler) (http.Handler, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+	router := gin.New()
+	router.ContextWithFallback = true
+	if err := router.SetTrustedProxies(server.Settings.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(server.logRequest, gin.CustomRecoveryWithWriter(nil, server.handlePanic), setCommonHeaders)
+	if origins := server.Settings.AllowedOrigins; len(origins) > 0 {
+		router.Use(allowOrigins(origins))
+	}
+	router.NoRoute(func(c *gin.Context) { server.writeError(c, apperror.ErrNotFound) })
+	router.GET("/ws", server.connectSocket)
+
+	requests := router.Group("", server.rejectInvalidURLText, compressResponse())
+	pages.RegisterRoutes(requests)
+	server.registerOperations(requests.Group("", server.checkRequest(operations)))
+	return router, nil
+}
+
+func (s *Server) registerOperations(router gin.IRouter) {
+	writeMalformed := func(c *gin.Context, _ error) { s.writeError(c, errMalformedRequest) }
+	handler := api.NewStrictHandlerWithOptions(s, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  writeMalformed,
+		HandlerErrorFunc:         s.writeError,
+		ResponseErrorHandlerFunc: s.writeError,
+	})
+	api.RegisterHandlersWithOptions(router, handler, api.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { writeMalformed(c, err) },
+	})
+}
+
+// copyContext gives handlers a context that is canceled with the request (ContextWithFallback)
+// and that Gin does not reuse while database/sql still reads it.
+func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) {
+		return next(c.Copy(), request)
+	}
+}
+
+func setCommonHeaders(c *gin.Context) {
+	c.Header("X-Content-Type-Options", "nosniff")
+	c.Header("Cache-Control", "no-store") // Media and pages set their own.
+}
+
+func compressResponse() gin.HandlerFunc {
+	return gzip.Gzip(gzip.BestSpeed,
+		gzip.WithMinLength(minCompressedBytes),
+		gzip.WithExcludedExtensions([]string{".jpg", ".png", ".woff2"}))
+}
+
+func allowOrigins(origins []string) gin.HandlerFunc {
+	return cors.New(cors.Config{
+		AllowOrigins:  origins,
+		AllowMethods:  []string{"GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"},
+		AllowHeaders:  []string{"Authorization", "Content-Type", "Idempotency-Key"},
+		ExposeHeaders: []string{"Retry-After"},
+		MaxAge:        time.Hour,
+	})
+}

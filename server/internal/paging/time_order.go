@@ -1,0 +1,44 @@
+package paging
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// TimeKey is the sort key of a list ordered by a timestamp, with an ID that breaks ties.
+type TimeKey struct {
+	Time time.Time `json:"time"`
+	ID   uuid.UUID `json:"id"`
+}
+
+// TimeOrder describes a list ordered by a TimeKey. The column names are constants, never user input.
+type TimeOrder[Item any] struct {
+	TimeColumn    string
+	IDColumn      string
+	IsOldestFirst bool
+	GetKey        func(Item) TimeKey
+}
+
+// FindPage returns the requested page of query's rows.
+func (o TimeOrder[Item]) FindPage(query *gorm.DB, request Request) (Page[Item], error) {
+	operator, direction := "<", "DESC"
+	if o.IsOldestFirst {
+		operator, direction = ">", "ASC"
+	}
+	if request.Cursor != "" {
+		key, err := DecodeCursor[TimeKey](request.Cursor)
+		if err != nil || key.ID == uuid.Nil {
+			return Page[Item]{}, ErrInvalidCursor
+		}
+		query = query.Where(fmt.Sprintf("(%s, %s) %s (?, ?)", o.TimeColumn, o.IDColumn, operator), key.Time, key.ID)
+	}
+	var rows []Item
+	order := fmt.Sprintf("%s %s, %s %s", o.TimeColumn, direction, o.IDColumn, direction)
+	if err := query.Order(order).Limit(request.Limit + 1).Find(&rows).Error; err != nil {
+		return Page[Item]{}, err
+	}
+	return BuildPage(rows, request.Limit, o.GetKey)
+}
