@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TabStripProps<Key extends string> {
+  tabs: { key: Key; label: string }[];
+  selectedKey: Key;
+  onSelect: (key: Key) => void;
+}
+
+/** Underline tabs that share the width of the screen. */
+export function TabStrip<Key extends string>({ tabs, selectedKey, onSelect }: TabStripProps<Key>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.strip}>
+      {tabs.map(({ key, label }) => (
+        <Touchable
+          key={key}
+          role="tab"
+          aria-selected={key === selectedKey}
+          onPress={() => onSelect(key)}
+          style={styles.tab}
+        >
+          <Text
+            weight="semibold"
+            color={key === selectedKey ? 'accentText' : 'textMuted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            isLabel
+          >
+            {label}
+          </Text>
+          {key === selectedKey && <View style={styles.indicator} />}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  strip: {
+    flexDirection: 'row',
+    paddingHorizontal: SCREEN_MARGIN,
+    backgroundColor: colors.background,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  indicator: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: -1,
+    height: 3,
+    borderTopStartRadius: 3,
+    borderTopEndRadius: 3,
+    backgroundColor: colors.accent,
+  },
+}));

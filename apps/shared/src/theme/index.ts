@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './palette';
+export * from './ThemeContext';
+export * from './tokens';
