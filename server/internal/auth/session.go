@@ -11,7 +11,10 @@ import (
 	"gorm.io/gorm"
 
 	"dorobar.app/server/internal/apperror"
+	"dorobar.app/server/internal/idempotency"
 	"dorobar.app/server/internal/model"
+	"dorobar.app/server/internal/realtime"
+	"dorobar.app/server/internal/user"
 )
 
 const sessionLifetime = 180 * 24 * time.Hour
@@ -46,4 +49,25 @@ func (s *Service) FindSession(ctx context.Context, token string) (model.Session,
 		return model.Session{}, apperror.ErrUnauthenticated
 	}
 	return session, err
+}
+
+// SignOut revokes session. The push token is cleared with the user's last active session.
+func (s *Service) SignOut(ctx context.Context, session model.Session) error {
+	err := idempotency.ExecTransaction(ctx, s.db, func(tx *gorm.DB) error {
+		member, err := user.FindForUpdate(tx, session.UserID)
+		if err != nil {
+			return err
+		}
+		if err := tx.Delete(&session).Error; err != nil {
+			return fmt.Errorf("delete session of user %s: %w", member.ID, err)
+		}
+		return tx.Model(&member).
+			Where("NOT EXISTS (SELECT FROM sessions WHERE user_id = users.id AND expires_at > ?)", s.clock.Now()).
+			Update("push_token", nil).Error
+	})
+	if err != nil {
+		return err
+	}
+	s.hub.PublishEvent(ctx, realtime.Event{Type: realtime.SessionsChanged, UserID: session.UserID})
+	return nil
 }

@@ -1,0 +1,29 @@
+package auth
+
+import (
+	"context"
+	"encoding/hex"
+	"net/netip"
+	"time"
+
+	"dorobar.app/server/internal/ratelimit"
+)
+
+// ipv6SubscriberPrefixBits is the size of the network that one IPv6 subscriber controls.
+const ipv6SubscriberPrefixBits = 64
+
+var emailLimit = ratelimit.Limit{Name: "code-emails", Count: 5, Period: time.Hour}
+
+func (s *Service) limitClientRate(ctx context.Context, limitName, clientIP string) error {
+	subject := clientIP
+	if address, err := netip.ParseAddr(clientIP); err == nil && address.Unmap().Is6() {
+		subject = netip.PrefixFrom(address, ipv6SubscriberPrefixBits).Masked().String()
+	}
+	limit := ratelimit.Limit{Name: limitName, Count: s.settings.RateLimits.SignInsPerHourPerIP, Period: time.Hour}
+	return s.limitRate(ctx, limit, subject)
+}
+
+// limitRate hashes subject, so that Redis holds no email or IP address.
+func (s *Service) limitRate(ctx context.Context, limit ratelimit.Limit, subject string) error {
+	return s.limiter.CountRequest(ctx, limit, hex.EncodeToString(s.computeHMAC("rate-limit", subject)))
+}
