@@ -1,0 +1,34 @@
+package devapi
+
+import (
+	"net/http"
+	"strings"
+	"sync"
+)
+
+// Code is a sign-in code that the server emailed.
+type Code struct {
+	Email string `json:"email"`
+	Code  string `json:"code"`
+}
+
+// CodeLog keeps the latest sign-in code of each address. Its zero value is empty.
+type CodeLog struct {
+	// codesByEmail holds the latest code of any address under the empty key.
+	codesByEmail sync.Map
+}
+
+// RecordCode makes code the latest one.
+func (l *CodeLog) RecordCode(code Code) {
+	l.codesByEmail.Store(strings.ToLower(code.Email), code)
+	l.codesByEmail.Store("", code)
+}
+
+func (l *CodeLog) serveLatestCode(writer http.ResponseWriter, request *http.Request) {
+	code, ok := l.codesByEmail.Load(strings.ToLower(request.URL.Query().Get("email")))
+	if !ok {
+		http.Error(writer, "no sign-in code was sent", http.StatusNotFound)
+		return
+	}
+	writeJSON(writer, code)
+}
