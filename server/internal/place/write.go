@@ -44,8 +44,7 @@ func Update(tx *gorm.DB, place *model.Place) error {
 		return fmt.Errorf("list menu of place %s: %w", place.ID, err)
 	}
 	SetDerivedColumns(place, menuItemNames)
-	place.IsCurated = true
-	return tx.Model(place).Select("is_curated", "menu_updated_at", ListingColumns).Updates(place).Error
+	return UpdateColumns(tx, place, append([]string{"menu_updated_at"}, ListingColumns...)...)
 }
 
 // ReplaceMenu stores menuItems, in order, as the menu of a locked place, then calls Update.
@@ -63,4 +62,14 @@ func ReplaceMenu(tx *gorm.DB, place *model.Place, menuItems []model.MenuItem, no
 	}
 	place.MenuUpdatedAt = &now
 	return Update(tx, place)
+}
+
+// UpdateColumns stores the named columns of a locked place, zero values included, and marks it as curated.
+// Any of the ListingColumns needs Update instead.
+func UpdateColumns(tx *gorm.DB, place *model.Place, columns ...string) error {
+	place.IsCurated = true
+	if err := tx.Model(place).Select("is_curated", columns).Updates(place).Error; err != nil {
+		return fmt.Errorf("update place %s: %w", place.ID, err)
+	}
+	return nil
 }
