@@ -36,3 +36,78 @@ CREATE TABLE monthly_totals (
 CREATE INDEX monthly_totals_rank_index
     ON monthly_totals (neighborhood_id, month_start, points DESC, last_event_at, user_id)
     WHERE points > 0;
+
+-- One row per visible review and shared check-in, maintained by the triggers below, so that one index
+-- serves each feed filter. A check-in's sort_time is the start of its date: its time is not in this table.
+CREATE TABLE feed_entries (
+    id                    uuid PRIMARY KEY GENERATED ALWAYS AS (coalesce(review_id, check_in_id)) STORED,
+    review_id             uuid UNIQUE REFERENCES reviews ON DELETE CASCADE,
+    check_in_id           uuid UNIQUE REFERENCES check_ins ON DELETE CASCADE,
+    user_id               uuid NOT NULL,
+    home_neighborhood_id  uuid,
+    place_id              uuid NOT NULL,
+    place_neighborhood_id uuid NOT NULL,
+    position              cube NOT NULL,
+    sort_time             timestamptz NOT NULL,
+    CHECK (num_nonnulls(review_id, check_in_id) = 1)
+);
+CREATE INDEX feed_entries_places_filter_index ON feed_entries (place_neighborhood_id, sort_time, id);
+CREATE INDEX feed_entries_residents_filter_index ON feed_entries (home_neighborhood_id, sort_time, id);
+CREATE INDEX feed_entries_popular_index ON feed_entries USING gist (sort_time, position);
+CREATE INDEX feed_entries_user_index ON feed_entries (user_id);
+CREATE INDEX feed_entries_place_index ON feed_entries (place_id);
+
+-- +goose StatementBegin
+CREATE FUNCTION sync_review_feed_entry() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM feed_entries WHERE id = NEW.id;
+    INSERT INTO feed_entries (review_id, user_id, home_neighborhood_id, place_id, place_neighborhood_id, position, sort_time)
+    SELECT NEW.id, users.id, users.home_neighborhood_id, places.id, places.neighborhood_id, places.position, NEW.created_at
+    FROM users, places
+    WHERE users.id = NEW.user_id AND places.id = NEW.place_id AND NEW.status = 'visible';
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION sync_check_in_feed_entry() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    DELETE FROM feed_entries WHERE id = NEW.id;
+    INSERT INTO feed_entries (check_in_id, user_id, home_neighborhood_id, place_id, place_neighborhood_id, position, sort_time)
+    SELECT NEW.id, users.id, users.home_neighborhood_id, places.id, places.neighborhood_id, places.position,
+           NEW.visited_on::timestamp AT TIME ZONE places.timezone
+    FROM users, places
+    WHERE users.id = NEW.user_id AND places.id = NEW.place_id AND NEW.is_shared;
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION sync_user_feed_entries() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF OLD.shares_check_ins AND NOT NEW.shares_check_ins THEN
+        UPDATE check_ins SET is_shared = false WHERE user_id = NEW.id AND is_shared;
+    END IF;
+    IF OLD.home_neighborhood_id IS DISTINCT FROM NEW.home_neighborhood_id THEN
+        UPDATE feed_entries SET home_neighborhood_id = NEW.home_neighborhood_id WHERE user_id = NEW.id;
+    END IF;
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION sync_place_feed_entries() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    -- The categories of category.ID.IsMedical.
+    IF NEW.category_id IN ('clinic', 'pharmacy') THEN
+        UPDATE check_ins SET is_shared = false WHERE place_id = NEW.id AND is_shared;
+    END IF;
+    UPDATE feed_entries SET place_neighborhood_id = NEW.neighborhood_id, position = NEW.position WHERE place_id = NEW.id;
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER reviews_feed_trigger AFTER INSERT OR UPDATE OF status, created_at ON reviews
+    FOR EACH ROW EXECUTE FUNCTION sync_review_feed_entry();
+CREATE TRIGGER check_ins_feed_trigger AFTER INSERT OR UPDATE OF is_shared, visited_on ON check_ins
+    FOR EACH ROW EXECUTE FUNCTION sync_check_in_feed_entry();
+CREATE TRIGGER users_feed_trigger AFTER UPDATE OF shares_check_ins, home_neighborhood_id ON users
+    FOR EACH ROW EXECUTE FUNCTION sync_user_feed_entries();
+CREATE TRIGGER places_feed_trigger AFTER UPDATE OF category_id, neighborhood_id, lat, lng ON places
+    FOR EACH ROW
+    WHEN ((OLD.category_id, OLD.neighborhood_id, OLD.lat, OLD.lng) <> (NEW.category_id, NEW.neighborhood_id, NEW.lat, NEW.lng))
+    EXECUTE FUNCTION sync_place_feed_entries();

@@ -74,3 +74,17 @@ func (c Calendar) GetMonthStart(date time.Time) (time.Time, error) {
 	}
 	return date.AddDate(0, 0, 1-dayOfMonth), nil
 }
+
+// CountRemainingDays returns the number of days after date in its calendar month.
+func (c Calendar) CountRemainingDays(date time.Time) (int, error) {
+	const maxMonthDayCount = 31
+	monthStart, err := c.GetMonthStart(date)
+	if err != nil {
+		return 0, err
+	}
+	nextMonthStart, err := c.GetMonthStart(monthStart.AddDate(0, 0, maxMonthDayCount))
+	if err != nil {
+		return 0, err
+	}
+	return int(nextMonthStart.Sub(date).Hours()/24) - 1, nil
+}

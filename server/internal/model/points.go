@@ -17,6 +17,22 @@ type CheckIn struct {
 	VisitedAt      time.Time
 	VisitedOn      time.Time
 	IsShared       bool
+	// Rating is that of the member's review of the place. Only the diary loads it.
+	Rating *int `gorm:"->"`
+}
+
+// FeedEntry is a visible review or a shared check-in, whose ID it has. Only database triggers write it.
+type FeedEntry struct {
+	ID      uuid.UUID
+	UserID  uuid.UUID
+	User    *User `gorm:"->"`
+	PlaceID uuid.UUID
+	Place   *Place `gorm:"->"`
+	// ReviewID is nil for a check-in.
+	ReviewID *uuid.UUID
+	Review   *Review `gorm:"->"`
+	// SortTime is a review's creation time, or the start of a check-in's local date.
+	SortTime time.Time
 }
 
 // PointKind is the kind of contribution that a point event is for.

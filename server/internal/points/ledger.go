@@ -61,13 +61,9 @@ func appendEvent(tx *gorm.DB, event model.PointEvent) error {
 	if err := tx.Model(&model.User{ID: event.UserID}).Update("points", gorm.Expr("points + ?", event.Amount)).Error; err != nil {
 		return fmt.Errorf("update points of user %s: %w", event.UserID, err)
 	}
-	var city model.City
-	if err := tx.Take(&city, "id = (SELECT city_id FROM neighborhoods WHERE id = ?)", event.NeighborhoodID).Error; err != nil {
-		return fmt.Errorf("find city of neighborhood %s: %w", event.NeighborhoodID, err)
-	}
-	monthStart, err := city.Calendar.GetMonthStart(city.Timezone.GetDate(event.CreatedAt))
+	period, err := findPeriod(tx, event.NeighborhoodID, event.CreatedAt)
 	if err != nil {
-		return err
+		return fmt.Errorf("find period of neighborhood %s: %w", event.NeighborhoodID, err)
 	}
 	return tx.Exec(`
 		INSERT INTO monthly_totals (user_id, neighborhood_id, month_start, points, last_event_at)
@@ -75,5 +71,5 @@ func appendEvent(tx *gorm.DB, event model.PointEvent) error {
 		ON CONFLICT (user_id, neighborhood_id, month_start) DO UPDATE
 		SET points = monthly_totals.points + excluded.points,
 		    last_event_at = greatest(monthly_totals.last_event_at, excluded.last_event_at)`,
-		event.UserID, event.NeighborhoodID, monthStart, event.Amount, event.CreatedAt).Error
+		event.UserID, event.NeighborhoodID, period.MonthStart, event.Amount, event.CreatedAt).Error
 }

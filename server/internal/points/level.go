@@ -18,3 +18,13 @@ func GetLevel(totalPoints int) Level {
 	}
 	return current
 }
+
+// getNextLevel returns the lowest level that totalPoints does not reach, or nil at the highest level.
+func getNextLevel(totalPoints int) *Level {
+	for _, level := range levels {
+		if totalPoints < level.MinPoints {
+			return &level
+		}
+	}
+	return nil
+}
