@@ -1,15 +1,37 @@
 -- +goose Up
+-- Each side has its own last message, because a dropped message exists only for its sender.
+-- The message IDs have no foreign key: a message is only ever deleted with its thread.
 CREATE TABLE threads (
-    id               uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    place_id         uuid NOT NULL REFERENCES places ON DELETE CASCADE,
-    user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    owner_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    unread_for_user  integer NOT NULL DEFAULT 0 CHECK (unread_for_user >= 0),
-    unread_for_owner integer NOT NULL DEFAULT 0 CHECK (unread_for_owner >= 0),
-    created_at       timestamptz NOT NULL,
+    id                        uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    place_id                  uuid NOT NULL REFERENCES places ON DELETE CASCADE,
+    user_id                   uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    owner_id                  uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    unread_for_user           integer NOT NULL DEFAULT 0 CHECK (unread_for_user >= 0),
+    unread_for_owner          integer NOT NULL DEFAULT 0 CHECK (unread_for_owner >= 0),
+    last_message_id_for_user  uuid,
+    last_message_id_for_owner uuid,
+    last_message_at_for_user  timestamptz,
+    last_message_at_for_owner timestamptz,
+    created_at                timestamptz NOT NULL,
     UNIQUE (place_id, user_id),
     CHECK (user_id <> owner_id)
 );
+CREATE INDEX threads_user_inbox_index ON threads (user_id, last_message_at_for_user, id);
+CREATE INDEX threads_owner_inbox_index ON threads (owner_id, last_message_at_for_owner, id);
+CREATE INDEX threads_place_inbox_index ON threads (place_id, owner_id, last_message_at_for_owner, id);
+CREATE INDEX threads_user_unread_index ON threads (user_id) WHERE unread_for_user > 0;
+CREATE INDEX threads_owner_unread_index ON threads (owner_id) WHERE unread_for_owner > 0;
+
+-- One row per thread and participant. The branches have no WHERE clause,
+-- which lets the planner merge the two inbox indexes in order.
+CREATE VIEW thread_views AS
+SELECT id, place_id, user_id, created_at, user_id AS viewer_id, owner_id AS peer_id, unread_for_user AS unread_count,
+       last_message_id_for_user AS last_message_id, last_message_at_for_user AS last_message_at
+FROM threads
+UNION ALL
+SELECT id, place_id, user_id, created_at, owner_id, user_id, unread_for_owner,
+       last_message_id_for_owner, last_message_at_for_owner
+FROM threads;
 
 CREATE TABLE messages (
     id              uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -19,11 +41,13 @@ CREATE TABLE messages (
     body            text NOT NULL CHECK (body <> ''),
     status          text NOT NULL CHECK (status IN ('visible', 'removed')),
     is_dropped      boolean NOT NULL DEFAULT false,
+    awaits_email    boolean NOT NULL DEFAULT false,
     idempotency_key uuid,
     created_at      timestamptz NOT NULL
 );
 CREATE INDEX messages_thread_index ON messages (thread_id, sequence);
 CREATE INDEX messages_sender_index ON messages (sender_id);
+CREATE UNIQUE INDEX messages_email_index ON messages (thread_id, sender_id) WHERE awaits_email;
 
 CREATE TABLE blocks (
     blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -33,6 +57,8 @@ CREATE TABLE blocks (
     PRIMARY KEY (blocker_id, blocked_id),
     CHECK (blocker_id <> blocked_id)
 );
+CREATE INDEX blocks_blocker_index ON blocks (blocker_id, created_at, blocked_id);
+CREATE INDEX blocks_place_index ON blocks (place_id) WHERE place_id IS NOT NULL;
 CREATE INDEX blocks_blocked_index ON blocks (blocked_id);
 
 -- A row exists until the app acknowledges it.
@@ -46,6 +72,7 @@ CREATE TABLE notifications (
     reason     text,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX notifications_user_index ON notifications (user_id, created_at);
+CREATE INDEX notifications_user_index ON notifications (user_id, created_at, id);
+CREATE INDEX notifications_place_index ON notifications (place_id);
 CREATE INDEX notifications_review_index ON notifications (review_id) WHERE review_id IS NOT NULL;
 CREATE INDEX notifications_message_index ON notifications (message_id) WHERE message_id IS NOT NULL;

@@ -24,4 +24,6 @@ func NewService(db *gorm.DB, clock clock.Clock, mailSender *mail.Sender, hub *re
 }
 
 // RegisterJobs registers the handlers of the jobs that this package schedules.
-func (s *Service) RegisterJobs(worker *jobs.Worker) {}
+func (s *Service) RegisterJobs(worker *jobs.Worker) {
+	worker.RegisterHandler(unreadEmailJob, s.processUnreadEmail)
+}

@@ -32,11 +32,38 @@ const (
 type Notification struct {
 	ID        uuid.UUID `gorm:"default:gen_random_uuid()"`
 	UserID    uuid.UUID
+	User      *User `gorm:"->"`
 	Event     NotificationEvent
 	PlaceID   uuid.UUID
+	Place     *Place `gorm:"->"`
 	ReviewID  *uuid.UUID
+	Review    *Review `gorm:"->"`
 	MessageID *uuid.UUID
+	Message   *Message `gorm:"->"`
 	// Reason is the moderator's reason for a rejection or removal.
 	Reason    *string
+	CreatedAt time.Time
+}
+
+// PushKind groups notification events for the app.
+type PushKind string
+
+// Push kinds.
+const (
+	PushMessage    PushKind = "message"
+	PushReview     PushKind = "review"
+	PushReply      PushKind = "reply"
+	PushModeration PushKind = "moderation"
+)
+
+// Push is a rendered Notification. It is not stored.
+type Push struct {
+	NotificationID uuid.UUID
+	Kind           PushKind
+	Title          string
+	Body           string
+	// URL is the dorobar:// link that a tap opens.
+	URL       string
+	ThreadID  *uuid.UUID
 	CreatedAt time.Time
 }
