@@ -25,6 +25,12 @@ func newRootCommand() *cobra.Command {
 		Short:        "The Dorobar server",
 		SilenceUsage: true,
 	}
-	command.AddCommand(newServeCommand(), newMigrateCommand())
+	command.AddCommand(
+		newServeCommand(),
+		newMigrateCommand(),
+		newCommandGroup("city", "Manage cities", newCityAddCommand()),
+		newCommandGroup("import", "Import a city's places, neighborhoods and stops",
+			newImportOSMCommand(), newImportNeighborhoodsCommand(), newImportPlacesCommand(), newImportStopsCommand()),
+	)
 	return command
 }
