@@ -32,6 +32,10 @@ CREATE TABLE places (
     submitted_at     timestamptz NOT NULL,
     created_at       timestamptz NOT NULL,
     position         cube GENERATED ALWAYS AS (sphere_point(lat, lng)) STORED,
+    -- The Bayesian average in thousandths of a star, with a prior of five 3-star reviews; 0 when unrated.
+    rating_score     integer GENERATED ALWAYS AS (
+        CASE WHEN rating_count = 0 THEN 0 ELSE 1000 * (rating_avg * rating_count + 3 * 5) / (rating_count + 5) END
+    ) STORED,
     search_tokens    tsvector NOT NULL,
     search_words     text NOT NULL,
     open_minutes     int4multirange NOT NULL,

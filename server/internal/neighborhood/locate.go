@@ -48,9 +48,7 @@ func SelectByLocation(candidates []model.Neighborhood, location geo.Point) (mode
 }
 
 func containsLocation(candidate *model.Neighborhood, location geo.Point) bool {
-	bounds := candidate.Bounds
-	return location.Lng >= bounds.West && location.Lng <= bounds.East &&
-		location.Lat >= bounds.South && location.Lat <= bounds.North &&
+	return candidate.Bounds.Contains(location) &&
 		planar.MultiPolygonContains(candidate.Boundary, orb.Point{location.Lng, location.Lat})
 }
 

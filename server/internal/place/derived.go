@@ -5,7 +5,6 @@ import (
 	"strings"
 
 	"dorobar.app/server/internal/hours"
-	"dorobar.app/server/internal/i18n"
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/textnorm"
 )
@@ -13,23 +12,25 @@ import (
 // SetDerivedColumns fills the columns that search reads. Create and Update call it;
 // bulk writers call it themselves.
 func SetDerivedColumns(place *model.Place, menuItemNames []string) {
-	texts := []string{place.Name}
-	if place.NameEn != nil {
-		texts = append(texts, *place.NameEn)
-	}
-	for _, language := range i18n.Languages {
-		texts = append(texts, place.CategoryID.GetName(language))
-	}
+	texts := ListNames(*place)
 	if place.CategoryID.IsFood() {
 		texts = append(texts, menuItemNames...)
 	}
-	place.SearchTokens = textnorm.BuildSearchVector(texts...)
-	place.SearchWords = strings.Join(textnorm.SplitWords(strings.Join(texts, " ")), " ")
+	place.SearchTokens = place.CategoryID.GetSearchToken() + " " + textnorm.BuildSearchVector(texts...)
+	place.SearchWords = strings.Join(textnorm.ListVocabulary(texts...), " ")
 
 	if place.Hours == nil {
 		place.Hours = hours.Week{} // A nil slice would be stored as NULL.
 	}
 	place.OpenMinutes = formatMultirange(place.Hours.ListOpenRanges())
+}
+
+// ListNames returns the name of place and its English name, if any.
+func ListNames(place model.Place) []string {
+	if place.NameEn == nil {
+		return []string{place.Name}
+	}
+	return []string{place.Name, *place.NameEn}
 }
 
 func formatMultirange(ranges []hours.Range) string {
