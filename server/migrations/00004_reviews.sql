@@ -9,6 +9,7 @@ CREATE TABLE reviews (
     status          text NOT NULL CHECK (status IN ('visible', 'removed')),
     removal_reason  text,
     is_visited      boolean NOT NULL DEFAULT false,
+    has_photos      boolean NOT NULL DEFAULT false,
     owner_reply     text,
     reply_at        timestamptz,
     created_at      timestamptz NOT NULL,
@@ -17,6 +18,13 @@ CREATE TABLE reviews (
     CHECK ((owner_reply IS NULL) = (reply_at IS NULL))
 );
 CREATE INDEX reviews_place_index ON reviews (place_id, created_at, id);
+CREATE INDEX reviews_author_index ON reviews (user_id, created_at, id);
+-- One index for each review.Filter other than newest.
+CREATE INDEX reviews_visited_index ON reviews (place_id, created_at, id) WHERE status = 'visible' AND is_visited;
+CREATE INDEX reviews_with_photos_index ON reviews (place_id, created_at, id) WHERE status = 'visible' AND has_photos;
+CREATE INDEX reviews_lowest_index ON reviews (place_id, (-rating), created_at, id) INCLUDE (rating) WHERE status = 'visible';
+CREATE INDEX reviews_unanswered_first_index
+    ON reviews (place_id, ((reply_at IS NULL)::integer), created_at, id) WHERE status = 'visible';
 
 CREATE TABLE photos (
     id          uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -30,6 +38,7 @@ CREATE TABLE photos (
     created_at  timestamptz NOT NULL
 );
 CREATE INDEX photos_place_index ON photos (place_id, created_at, id);
+CREATE INDEX photos_owner_index ON photos (place_id, created_at, id) WHERE status = 'visible' AND review_id IS NULL;
 CREATE INDEX photos_review_index ON photos (review_id);
 CREATE INDEX photos_user_index ON photos (user_id);
 
@@ -45,3 +54,4 @@ CREATE TABLE reports (
 );
 CREATE INDEX reports_reporter_index ON reports (reporter_id);
 CREATE INDEX reports_open_index ON reports (created_at, id) WHERE status = 'open';
+CREATE INDEX reports_open_target_index ON reports (target_id, target_type, created_at, id) WHERE status = 'open';

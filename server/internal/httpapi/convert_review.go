@@ -26,6 +26,11 @@ func (s *Server) toReview(row model.Review) api.Review {
 	}
 }
 
+// toReviewDetail also needs row.Place to be loaded.
+func (s *Server) toReviewDetail(row model.Review) api.ReviewDetail {
+	return api.ReviewDetail{Review: s.toReview(row), Place: s.toPlace(*row.Place)}
+}
+
 func (s *Server) toPhoto(row model.Photo) api.Photo {
 	return api.Photo{
 		ID:           row.ID,

@@ -27,6 +27,14 @@ func GetThumbnailKey(imageKey string) string {
 	return strings.TrimSuffix(imageKey, imageSuffix) + thumbnailSuffix
 }
 
+// GetImageKey returns the key of the image that key, an image or thumbnail key, belongs to.
+func GetImageKey(key string) string {
+	if name, isThumbnail := strings.CutSuffix(key, thumbnailSuffix); isThumbnail {
+		return name + imageSuffix
+	}
+	return key
+}
+
 // ScheduleDeletion deletes the images and their thumbnails after tx commits.
 func ScheduleDeletion(tx *gorm.DB, imageKeys []string, now time.Time) error {
 	for _, imageKey := range imageKeys {
