@@ -78,19 +78,18 @@ func (s *Service) RemoveContent(ctx context.Context, moderator model.User, targe
 	})
 }
 
-// upholdReports closes the open reports of content, and for a review those of its photos,
-// and adds them to the author's count.
+// upholdReports closes the open reports of content, and for a review those of its photos.
+// The author's count grows by one per reported contribution, however many reports it had.
 func upholdReports(tx *gorm.DB, content Content) error {
 	condition := matchTarget(content.ReportTarget)
 	if content.TargetType == model.TargetReview {
 		condition = gorm.Expr("? OR photo_id = ANY (ARRAY(SELECT id FROM photos WHERE review_id = ?))", condition, content.TargetID)
 	}
 	reportCount, err := closeReports(tx, condition, model.ReportUpheld)
-	if err != nil {
+	if err != nil || reportCount == 0 {
 		return err
 	}
-	return tx.Model(&model.User{ID: content.AuthorID}).
-		Update("upheld_report_count", gorm.Expr("upheld_report_count + ?", reportCount)).Error
+	return tx.Model(&model.User{ID: content.AuthorID}).Update("upheld_report_count", gorm.Expr("upheld_report_count + 1")).Error
 }
 
 // closeReports gives status to the open reports that match condition and returns their number.

@@ -47,3 +47,11 @@ func (c *Client) PostPhoto(placeID uuid.UUID, reviewID *uuid.UUID) Response {
 func (c *Client) UploadPhoto(placeID uuid.UUID, reviewID *uuid.UUID) api.Photo {
 	return Decode[api.Photo](c.PostPhoto(placeID, reviewID), http.StatusCreated)
 }
+
+// RemovalReason is the reason that RemoveContent sends.
+const RemovalReason = "Breaks the community rules"
+
+// RemoveContent sends a moderator's removal. collection is reviews, photos, replies or messages.
+func (c *Client) RemoveContent(collection string, id uuid.UUID) Response {
+	return c.Post("/moderation/"+collection+"/"+id.String()+"/remove", JSON{"reason": RemovalReason})
+}
