@@ -56,33 +56,33 @@ func ReadOSM(ctx context.Context, file io.ReadSeeker, countryCode string, option
 	}, nil
 }
 
-func isPlace(_ osm.Object, tags osm.Tags) bool {
+func isPlace(_ osm.Element, tags osm.Tags) bool {
 	return categoryTable.findValue(tags) != ""
 }
 
-func isStop(_ osm.Object, tags osm.Tags) bool {
+func isStop(_ osm.Element, tags osm.Tags) bool {
 	return transitTable.findValue(tags) != ""
 }
 
-func (o OSMOptions) isRequired(object osm.Object, tags osm.Tags) bool {
+func (o OSMOptions) isRequired(element osm.Element, tags osm.Tags) bool {
 	return len(tags) > 0 &&
-		(isPlace(object, tags) || isStop(object, tags) || o.isNeighborhood(object, tags) || o.isBoundary(object, tags))
+		(isPlace(element, tags) || isStop(element, tags) || o.isNeighborhood(element, tags) || o.isBoundary(element, tags))
 }
 
-func (o OSMOptions) isNeighborhood(object osm.Object, tags osm.Tags) bool {
-	_, isNode := object.(*osm.Node)
+func (o OSMOptions) isNeighborhood(element osm.Element, tags osm.Tags) bool {
+	_, isNode := element.(*osm.Node)
 	if o.NeighborhoodLevel == 0 {
 		return isNode && isNeighborhoodCenter(tags)
 	}
 	// The open ways that make up a boundary repeat its tags.
-	if way, isWay := object.(*osm.Way); isNode || isWay && !way.Polygon() {
+	if way, isWay := element.(*osm.Way); isNode || isWay && !way.Polygon() {
 		return false
 	}
 	return tags.Find("boundary") == "administrative" && tags.Find("admin_level") == strconv.Itoa(o.NeighborhoodLevel)
 }
 
-func (o OSMOptions) isBoundary(object osm.Object, _ osm.Tags) bool {
-	relation, isRelation := object.(*osm.Relation)
+func (o OSMOptions) isBoundary(element osm.Element, _ osm.Tags) bool {
+	relation, isRelation := element.(*osm.Relation)
 	return isRelation && int64(relation.ID) == o.BoundaryRelationID
 }
 

@@ -23,7 +23,7 @@ type osmFeature struct {
 }
 
 // featureSelector reports whether an import needs a node, way or relation. Decoders call it concurrently.
-type featureSelector func(object osm.Object, tags osm.Tags) bool
+type featureSelector func(element osm.Element, tags osm.Tags) bool
 
 // scanObjects returns the selected objects and their members. It reads file once for each object
 // type, from relations down to nodes, so that memory holds nothing else of a large extract.
@@ -31,27 +31,40 @@ func scanObjects(ctx context.Context, file io.ReadSeeker, isSelected featureSele
 	objects := &osm.OSM{}
 	isMember := map[osm.FeatureID]bool{}
 	for _, objectType := range []osm.Type{osm.TypeRelation, osm.TypeWay, osm.TypeNode} {
-		if _, err := file.Seek(0, io.SeekStart); err != nil {
-			return nil, err
+		elements, err := scanElements(ctx, file, objectType, func(element osm.Element, tags osm.Tags) bool {
+			return isMember[element.FeatureID()] || isSelected(element, tags)
+		})
+		if err != nil {
+			return nil, describeScanError(err)
 		}
-		scanner := osmpbf.New(ctx, file, runtime.GOMAXPROCS(0))
-		scanner.SkipRelations = objectType != osm.TypeRelation
-		scanner.SkipWays = objectType != osm.TypeWay
-		scanner.SkipNodes = objectType != osm.TypeNode
-		scanner.FilterRelation = func(relation *osm.Relation) bool { return isSelected(relation, relation.Tags) }
-		scanner.FilterWay = func(way *osm.Way) bool { return isMember[way.FeatureID()] || isSelected(way, way.Tags) }
-		scanner.FilterNode = func(node *osm.Node) bool { return isMember[node.FeatureID()] || isSelected(node, node.Tags) }
-		for scanner.Scan() {
-			objects.Append(scanner.Object())
-			for _, memberID := range listMemberIDs(scanner.Object()) {
+		for _, element := range elements {
+			objects.Append(element)
+			for _, memberID := range listMemberIDs(element) {
 				isMember[memberID] = true
 			}
 		}
-		if err := errors.Join(scanner.Err(), scanner.Close()); err != nil {
-			return nil, describeScanError(err)
-		}
 	}
 	return objects, nil
+}
+
+func scanElements(ctx context.Context, file io.ReadSeeker, objectType osm.Type, isSelected featureSelector) (osm.Objects, error) {
+	if _, err := file.Seek(0, io.SeekStart); err != nil {
+		return nil, err
+	}
+	scanner := osmpbf.New(ctx, file, runtime.GOMAXPROCS(0))
+	defer scanner.Close()
+	scanner.SkipRelations = objectType != osm.TypeRelation
+	scanner.SkipWays = objectType != osm.TypeWay
+	scanner.SkipNodes = objectType != osm.TypeNode
+	scanner.FilterRelation = func(relation *osm.Relation) bool { return isSelected(relation, relation.Tags) }
+	scanner.FilterWay = func(way *osm.Way) bool { return isSelected(way, way.Tags) }
+	scanner.FilterNode = func(node *osm.Node) bool { return isSelected(node, node.Tags) }
+
+	var elements osm.Objects
+	for scanner.Scan() {
+		elements = append(elements, scanner.Object())
+	}
+	return elements, scanner.Err()
 }
 
 func listMemberIDs(object osm.Object) osm.FeatureIDs {
