@@ -31,6 +31,7 @@ func newRootCommand() *cobra.Command {
 		newCommandGroup("city", "Manage cities", newCityAddCommand()),
 		newCommandGroup("import", "Import a city's places, neighborhoods and stops",
 			newImportOSMCommand(), newImportNeighborhoodsCommand(), newImportPlacesCommand(), newImportStopsCommand()),
+		newCommandGroup("moderator", "Manage moderators", newModeratorAddCommand()),
 	)
 	return command
 }
