@@ -13,11 +13,15 @@ import (
 	"github.com/redis/go-redis/v9"
 	"github.com/redis/go-redis/v9/logging"
 
+	"dorobar.app/server/dev/demo"
 	"dorobar.app/server/dev/localdb"
 	"dorobar.app/server/internal/clock"
 	"dorobar.app/server/internal/config"
 	"dorobar.app/server/internal/database"
 )
+
+// realDataSuffix keeps what DEV_DATA_DIR adds in its own database, so the variable can be switched freely.
+const realDataSuffix = "_real"
 
 // devDatabase is a migrated database with the storage that belongs to it.
 type devDatabase struct {
@@ -37,6 +41,9 @@ func prepareDatabase(ctx context.Context, flags options) (target devDatabase, er
 	defer func() { err = errors.Join(err, cluster.Close(ctx)) }()
 
 	target.name = cmp.Or(flags.databaseName, cluster.GetDefaultName())
+	if flags.shouldSeed && flags.dataDirectory != "" {
+		target.name += realDataSuffix
+	}
 	if !filepath.IsLocal(target.name) {
 		return target, fmt.Errorf("DATABASE_URL or -database: invalid database name %q", target.name)
 	}
@@ -60,7 +67,8 @@ func prepareDatabase(ctx context.Context, flags options) (target devDatabase, er
 	return target, err
 }
 
-// migrateDatabase applies the pending migrations and returns the time of the first one.
+// migrateDatabase applies the pending migrations, discards an incomplete seed,
+// and returns the time of the first migration.
 func migrateDatabase(ctx context.Context, databaseURL string) (createdAt time.Time, err error) {
 	db, err := database.Open(database.Options{
 		Settings: config.Database{URL: databaseURL},
@@ -72,6 +80,9 @@ func migrateDatabase(ctx context.Context, databaseURL string) (createdAt time.Ti
 	}
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 	if _, err := database.Migrate(ctx, db); err != nil {
+		return createdAt, err
+	}
+	if err := demo.DiscardIncompleteSeed(db.WithContext(ctx)); err != nil {
 		return createdAt, err
 	}
 	err = db.WithContext(ctx).Raw("SELECT min(tstamp) FROM goose_db_version").Scan(&createdAt).Error

@@ -11,21 +11,26 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
+	"dorobar.app/server/dev/demo"
 	"dorobar.app/server/dev/devapi"
 	"dorobar.app/server/dev/mailbox"
 	"dorobar.app/server/internal/app"
 	"dorobar.app/server/internal/clock"
+	"dorobar.app/server/internal/config"
 )
 
 type options struct {
 	databaseName string
 	shouldReset  bool
 	shouldSeed   bool
+	// dataDirectory is DEV_DATA_DIR.
+	dataDirectory string
 }
 
 func main() {
-	var flags options
+	flags := options{dataDirectory: os.Getenv("DEV_DATA_DIR")}
 	flag.StringVar(&flags.databaseName, "database", "", "use the database `NAME` on the server of DATABASE_URL")
 	flag.BoolVar(&flags.shouldReset, "reset", false, "drop the database and its media first")
 	flag.BoolVar(&flags.shouldSeed, "demo", true, "fill an empty database with the demo data")
@@ -41,7 +46,7 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context, flags options) (err error) {
+func runServer(ctx context.Context, flags options) error {
 	if err := checkRedis(ctx); err != nil {
 		return err
 	}
@@ -59,15 +64,28 @@ func runServer(ctx context.Context, flags options) (err error) {
 	if err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	if flags.shouldSeed {
+		seedOptions := demo.Options{Settings: settings, Now: time.Now(), DataDirectory: flags.dataDirectory, Progress: os.Stdout}
+		if err := demo.Seed(ctx, seedOptions); err != nil {
+			return err
+		}
+	}
+	fmt.Printf("Serving the database %s at %s\n", target.name, settings.PublicURL)
+	return serveApp(ctx, settings, codes)
+}
 
+func serveApp(ctx context.Context, settings config.Config, codes *devapi.CodeLog) (err error) {
+	logins, err := demo.ListLogins()
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 	server, err := app.New(ctx, settings, clock.System{}, logger)
 	if err != nil {
 		return err
 	}
 	defer func() { err = errors.Join(err, server.Close()) }()
-	server.Handler = devapi.NewHandler(server, codes, []devapi.Login{})
-	fmt.Printf("Serving the database %s at %s\n", target.name, settings.PublicURL)
+	server.Handler = devapi.NewHandler(server, codes, logins)
 	return server.Serve(ctx)
 }
 

@@ -9,17 +9,10 @@ import (
 
 	"gorm.io/gorm"
 
+	"dorobar.app/server/dev/demo"
 	"dorobar.app/server/internal/app"
 	"dorobar.app/server/internal/apperror"
 )
-
-// Login is a demo account that the preview panel offers.
-type Login struct {
-	Email       string `json:"email"`
-	DisplayName string `json:"displayName"`
-	Role        string `json:"role"`
-	Description string `json:"description"`
-}
 
 type routes struct {
 	server *app.App
@@ -27,7 +20,7 @@ type routes struct {
 
 // NewHandler returns server.Handler with the dev routes in front of it.
 // They send no CORS headers and refuse writes from other origins.
-func NewHandler(server *app.App, codes *CodeLog, logins []Login) http.Handler {
+func NewHandler(server *app.App, codes *CodeLog, logins []demo.Login) http.Handler {
 	handlers := routes{server: server}
 	devMux := http.NewServeMux()
 	devMux.HandleFunc("GET /dev/logins", func(writer http.ResponseWriter, _ *http.Request) { writeJSON(writer, logins) })
@@ -63,7 +56,7 @@ func handleJSON[Input, Output any](operation func(context.Context, Input) (Outpu
 // getErrorStatus treats a violated check constraint as bad input: the schema validates these routes.
 func getErrorStatus(err error) int {
 	_, isAppError := errors.AsType[*apperror.Error](err)
-	if isAppError || errors.Is(err, errMissingEmail) || errors.Is(err, gorm.ErrCheckConstraintViolated) {
+	if isAppError || errors.Is(err, gorm.ErrCheckConstraintViolated) {
 		return http.StatusBadRequest
 	}
 	return http.StatusInternalServerError

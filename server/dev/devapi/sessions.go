@@ -3,17 +3,14 @@ package devapi
 import (
 	"cmp"
 	"context"
-	"errors"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
+	"dorobar.app/server/internal/account"
 	"dorobar.app/server/internal/i18n"
 	"dorobar.app/server/internal/model"
 )
-
-var errMissingEmail = errors.New("email is required")
 
 type sessionInput struct {
 	Email string
@@ -28,12 +25,13 @@ type sessionOutput struct {
 // createSession creates a missing account with its profile set-up complete.
 // An existing account keeps its role unless input has one.
 func (r routes) createSession(ctx context.Context, input sessionInput) (sessionOutput, error) {
-	if input.Email == "" {
-		return sessionOutput{}, errMissingEmail
+	email, err := account.NormalizeEmail(input.Email)
+	if err != nil {
+		return sessionOutput{}, err
 	}
 	db := r.server.DB.WithContext(ctx)
-	account := model.User{
-		Email:                strings.ToLower(input.Email),
+	member := model.User{
+		Email:                email,
 		DisplayName:          "Test Member",
 		Role:                 cmp.Or(input.Role, model.RoleMember),
 		Language:             i18n.English,
@@ -45,9 +43,9 @@ func (r routes) createSession(ctx context.Context, input sessionInput) (sessionO
 		updatedColumns = append(updatedColumns, "role")
 	}
 	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "email"}}, DoUpdates: clause.AssignmentColumns(updatedColumns)}
-	if err := db.Clauses(upsert).Create(&account).Error; err != nil {
+	if err := db.Clauses(upsert).Create(&member).Error; err != nil {
 		return sessionOutput{}, err
 	}
-	token, err := r.server.Services.Auth.CreateSession(db, account.ID)
-	return sessionOutput{Token: token, UserID: account.ID}, err
+	token, err := r.server.Services.Auth.CreateSession(db, member.ID)
+	return sessionOutput{Token: token, UserID: member.ID}, err
 }
