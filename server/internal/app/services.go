@@ -63,6 +63,7 @@ func (a *App) wireServices() (err error) {
 	a.Store.RegisterJobs(a.Worker)
 	a.Services.Messaging.RegisterJobs(a.Worker)
 	a.Services.Notifications.RegisterJobs(a.Worker)
+	a.Services.Photos.RegisterJobs(a.Worker)
 
 	a.Handler, err = httpapi.NewHandler(
 		&httpapi.Server{Services: a.Services, Settings: a.settings, Clock: a.clock, Logger: a.logger, Limiter: limiter, Hub: a.Hub},
