@@ -9,7 +9,8 @@ CREATE TABLE claims (
     created_at    timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX claims_pending_key ON claims (place_id, user_id) WHERE status = 'pending';
-CREATE INDEX claims_user_index ON claims (user_id);
+CREATE INDEX claims_user_index ON claims (user_id, created_at, id);
+CREATE INDEX claims_queue_index ON claims (created_at, id) WHERE status = 'pending';
 
 CREATE TABLE corrections (
     id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -23,9 +24,14 @@ CREATE TABLE corrections (
     lng        float8,
     note       text,
     status     text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected')),
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    CHECK ((kind = 'hours') = (hours IS NOT NULL)),
+    CHECK ((kind = 'phone') = (phone IS NOT NULL)),
+    CHECK ((kind = 'name') = (name IS NOT NULL)),
+    CHECK ((kind = 'location') = (lat IS NOT NULL AND lng IS NOT NULL))
 );
 CREATE INDEX corrections_user_index ON corrections (user_id);
+CREATE INDEX corrections_queue_index ON corrections (created_at, id) WHERE status = 'pending';
 
 -- Names are copied so that an entry stays readable after its rows are deleted.
 CREATE TABLE audit_entries (

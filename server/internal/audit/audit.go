@@ -18,3 +18,8 @@ func RecordAction(tx *gorm.DB, moderator model.User, entry model.AuditEntry) err
 	}
 	return nil
 }
+
+// RecordPlaceAction stores an action of moderator that concerns place. The reason may be nil.
+func RecordPlaceAction(tx *gorm.DB, moderator model.User, action model.AuditAction, place model.Place, reason *string) error {
+	return RecordAction(tx, moderator, model.AuditEntry{Action: action, TargetID: place.ID, TargetName: place.Name, Reason: reason})
+}

@@ -2,7 +2,6 @@ package business
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -27,7 +26,7 @@ func (s *Service) RegisterBusiness(ctx context.Context, owner model.User, listin
 			return uuid.Nil, err
 		}
 		if err := user.GrantOwnerRole(tx, owner.ID); err != nil {
-			return uuid.Nil, fmt.Errorf("grant owner role to user %s: %w", owner.ID, err)
+			return uuid.Nil, err
 		}
 		business := model.Place{OwnerID: &owner.ID, Status: model.PlacePending, Source: model.SourceOwner, IsCurated: true}
 		err := place.CreateListing(tx, &business, listing, s.clock.Now())

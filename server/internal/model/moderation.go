@@ -4,6 +4,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+
+	"dorobar.app/server/internal/hours"
 )
 
 // DecisionStatus is the state of a claim or a correction.
@@ -27,6 +29,41 @@ type Claim struct {
 	Status       DecisionStatus
 	StatusReason *string
 	CreatedAt    time.Time
+}
+
+// CorrectionKind names what a correction changes.
+type CorrectionKind string
+
+// Correction kinds.
+const (
+	CorrectionHours    CorrectionKind = "hours"
+	CorrectionPhone    CorrectionKind = "phone"
+	CorrectionName     CorrectionKind = "name"
+	CorrectionLocation CorrectionKind = "location"
+	CorrectionClosed   CorrectionKind = "closed"
+)
+
+// Suggestion is the content of a correction. Only Note and the fields that Kind names are stored.
+type Suggestion struct {
+	Kind  CorrectionKind
+	Hours hours.Week `gorm:"serializer:json"`
+	Phone *string
+	Name  *string
+	Lat   *float64
+	Lng   *float64
+	Note  *string
+}
+
+// Correction is a member's request to change one fact of a place.
+type Correction struct {
+	ID      uuid.UUID `gorm:"default:gen_random_uuid()"`
+	PlaceID uuid.UUID
+	Place   *Place `gorm:"->"`
+	UserID  uuid.UUID
+	User    *User `gorm:"->"`
+	Suggestion
+	Status    DecisionStatus
+	CreatedAt time.Time
 }
 
 // AuditAction is a kind of moderator action.

@@ -55,7 +55,7 @@ func (s *Service) EditPlace(ctx context.Context, moderator model.User, placeID u
 		if err := place.UpdateListing(tx, target, listing, s.clock.Now()); err != nil {
 			return err
 		}
-		return audit.RecordAction(tx, moderator, model.AuditEntry{Action: model.AuditPlaceEdited, TargetID: target.ID, TargetName: target.Name})
+		return audit.RecordPlaceAction(tx, moderator, model.AuditPlaceEdited, *target, nil)
 	})
 }
 
@@ -94,8 +94,7 @@ func applyTransition(tx *gorm.DB, moderator model.User, target *model.Place, tra
 	if err := place.UpdateColumns(tx, target, "status", "status_reason"); err != nil {
 		return err
 	}
-	entry := model.AuditEntry{Action: transition.action, TargetID: target.ID, TargetName: target.Name, Reason: reason}
-	if err := audit.RecordAction(tx, moderator, entry); err != nil {
+	if err := audit.RecordPlaceAction(tx, moderator, transition.action, *target, reason); err != nil {
 		return err
 	}
 	if target.OwnerID == nil {
