@@ -20,4 +20,6 @@ func NewService(db *gorm.DB, hub *realtime.Hub) *Service {
 }
 
 // RegisterJobs registers the handlers of the jobs that this package schedules.
-func (s *Service) RegisterJobs(worker *jobs.Worker) {}
+func (s *Service) RegisterJobs(worker *jobs.Worker) {
+	worker.RegisterHandler(deliverJob, s.deliverNotification)
+}
