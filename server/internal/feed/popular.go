@@ -6,6 +6,7 @@ import (
 
 	"dorobar.app/server/internal/geo"
 	"dorobar.app/server/internal/model"
+	"dorobar.app/server/internal/user"
 )
 
 const (
@@ -22,21 +23,19 @@ type PopularPlace struct {
 
 // ListPopularPlaces returns the most active approved places near origin. Ties go to the nearer place.
 func (s *Service) ListPopularPlaces(ctx context.Context, origin geo.Point) ([]PopularPlace, error) {
+	db := s.db.WithContext(ctx)
+	activity := db.Model(&model.FeedEntry{}).
+		Select("place_id, count(*) AS activity_count, min(position <-> origin) AS chord_meters").
+		Joins("CROSS JOIN sphere_point(?, ?) AS origin", origin.Lat, origin.Lng).
+		Where("sort_time > ?", s.clock.Now().Add(-popularPeriod)).
+		Where("position <@ cube_enlarge(origin, ?, 3) AND position <-> origin <= ?", popularRadiusMeters, popularRadiusMeters).
+		Scopes(user.ExcludeSuspended("user_id")).
+		Group("place_id")
 	var rows []PopularPlace
-	err := s.db.WithContext(ctx).Raw(`
+	err := db.Raw(`
 		SELECT places.*, activity_count
-		FROM (
-			SELECT place_id, count(*) AS activity_count
-			FROM feed_entries, sphere_point(@lat, @lng) AS origin
-			WHERE sort_time > @since AND position <@ cube_enlarge(origin, @radius, 3) AND position <-> origin <= @radius
-			GROUP BY place_id
-		) AS activity
-		JOIN places ON places.id = place_id AND status = 'approved'
-		ORDER BY activity_count DESC, position <-> sphere_point(@lat, @lng), places.id
-		LIMIT @limit`,
-		map[string]any{
-			"lat": origin.Lat, "lng": origin.Lng, "radius": popularRadiusMeters,
-			"since": s.clock.Now().Add(-popularPeriod), "limit": maxPopularPlaceCount,
-		}).Find(&rows).Error
+		FROM (?) AS activity JOIN places ON places.id = place_id AND status = 'approved'
+		ORDER BY activity_count DESC, chord_meters, places.id
+		LIMIT ?`, activity, maxPopularPlaceCount).Find(&rows).Error
 	return rows, err
 }

@@ -43,8 +43,9 @@ func (s *Service) ListSavedPlaces(ctx context.Context, userID uuid.UUID, request
 
 // PreloadApproved is a GORM scope that keeps the rows whose placeColumn is an approved place, and loads their Place.
 // The scalar subquery is a lookup per row, so the list's own index still serves its order and limit.
+// The comparison is inside the subquery: outside it, PostgreSQL expects 0.5% of the rows to match and sorts them all.
 func PreloadApproved(placeColumn string) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
-		return query.Preload("Place").Where("(SELECT status FROM places WHERE places.id = " + placeColumn + ") = 'approved'")
+		return query.Preload("Place").Where("(SELECT status = 'approved' FROM places WHERE places.id = " + placeColumn + ")")
 	}
 }
