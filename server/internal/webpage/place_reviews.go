@@ -1,0 +1,43 @@
+package webpage
+
+import (
+	"strings"
+	"time"
+
+	"dorobar.app/server/internal/localtime"
+	"dorobar.app/server/internal/model"
+	"dorobar.app/server/internal/points"
+)
+
+// avatarColorCount is the number of .avatar-N classes in assets/place.css.
+const avatarColorCount = 8
+
+type reviewView struct {
+	model.Review
+	StarCount        float64
+	LocalDate        time.Time
+	Level            string
+	Initials         string
+	AvatarColorIndex byte
+}
+
+func newReviewView(row model.Review, zone localtime.Zone) reviewView {
+	return reviewView{
+		Review:           row,
+		StarCount:        float64(row.Rating),
+		LocalDate:        zone.GetDate(row.CreatedAt),
+		Level:            points.GetLevel(row.User.Points).Name,
+		Initials:         getInitials(row.User.DisplayName),
+		AvatarColorIndex: row.UserID[len(row.UserID)-1] % avatarColorCount,
+	}
+}
+
+func getInitials(displayName string) string {
+	words := strings.Fields(displayName)
+	var initials []string
+	for _, word := range words[:min(len(words), 2)] {
+		initials = append(initials, strings.ToUpper(string([]rune(word)[0])))
+	}
+	// The zero-width non-joiner keeps two Persian initials from joining into a word.
+	return strings.Join(initials, "\u200c")
+}
