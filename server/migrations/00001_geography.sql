@@ -4,12 +4,13 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 -- The 3-D point in meters on the sphere of geo.EarthRadiusMeters.
 -- Ordering by chord length (<->) equals ordering by haversine distance.
+-- Adding a full turn keeps an angle such as 1e-323 from raising an underflow error.
 CREATE FUNCTION sphere_point(lat float8, lng float8) RETURNS cube
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN cube(ARRAY[
-    6371008.8 * cos(radians(lat)) * cos(radians(lng)),
-    6371008.8 * cos(radians(lat)) * sin(radians(lng)),
-    6371008.8 * sin(radians(lat))
+    6371008.8 * cos(radians(lat + 360)) * cos(radians(lng + 360)),
+    6371008.8 * cos(radians(lat + 360)) * sin(radians(lng + 360)),
+    6371008.8 * sin(radians(lat + 360))
 ]);
 
 CREATE TABLE cities (
