@@ -72,12 +72,22 @@ func matchNeighborhoods(rows, storedRows []model.Neighborhood) map[string]*model
 			continue
 		}
 		candidates := slices.Concat(storedByName[dataset.FoldName(row.Name)], storedByCenter[row.Center])
-		candidates = slices.DeleteFunc(candidates, func(stored model.Neighborhood) bool { return isMatched[stored.ID] })
+		candidates = slices.DeleteFunc(candidates, func(stored model.Neighborhood) bool {
+			return isMatched[stored.ID] || areSeparateAreas(stored, row)
+		})
 		if stored, err := neighborhood.SelectByLocation(candidates, row.Center); err == nil {
 			matchByKey[row.SourceKey], isMatched[stored.ID] = &stored, true
 		}
 	}
 	return matchByKey
+}
+
+// areSeparateAreas reports whether a and b have boundaries and neither bounding box
+// contains the center of the other.
+func areSeparateAreas(a, b model.Neighborhood) bool {
+	return len(a.Boundary) > 0 && len(b.Boundary) > 0 &&
+		!a.Boundary.Bound().Contains(b.Boundary.Bound().Center()) &&
+		!b.Boundary.Bound().Contains(a.Boundary.Bound().Center())
 }
 
 // mergeNeighborhood applies row to stored, keeping an English name or a boundary that row lacks.

@@ -39,7 +39,7 @@ func (w cityWriter) writePlaces(records dataset.Records[model.Place]) (Counts, e
 	}
 	writer.counts.Skipped = records.Skipped
 
-	w.progress.printStage(fmt.Sprintf("Importing %d places", len(records.Rows)))
+	w.progress.printStage(fmt.Sprintf("Importing places: %d", len(records.Rows)))
 	advanceBar := w.progress.startBar(len(records.Rows))
 	for batch := range slices.Chunk(records.Rows, batchRowCount) {
 		if err := writer.writeBatch(batch); err != nil {

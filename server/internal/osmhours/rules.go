@@ -17,7 +17,7 @@ const maxValueLength = 255
 
 // The grammar applies to lowercase text without spaces.
 const (
-	weekdaySyntax  = `(?:sa|su|mo|tu|we|th|fr)`
+	weekdaySyntax  = `(?:sat?|sun?|mon?|tue?|wed?|thu?|fri?)`
 	selectorSyntax = `(?:ph|` + weekdaySyntax + `(?:-` + weekdaySyntax + `)?)`
 	timeSyntax     = `0?\d?\d:(?:0?[0-5]\d|0)`
 	spanSyntax     = timeSyntax + `-` + timeSyntax
@@ -82,12 +82,17 @@ func listWeekdays(selector string) []int {
 			continue
 		}
 		names := strings.Split(weekdayRange, "-")
-		first, last := slices.Index(weekdayNames, names[0]), slices.Index(weekdayNames, names[len(names)-1])
+		first, last := parseWeekday(names[0]), parseWeekday(names[len(names)-1])
 		for offset := range (last-first+daysPerWeek)%daysPerWeek + 1 {
 			weekdays = append(weekdays, (first+offset)%daysPerWeek)
 		}
 	}
 	return weekdays
+}
+
+// parseWeekday converts name, which matches weekdaySyntax, to an hours.Interval.Weekday.
+func parseWeekday(name string) int {
+	return slices.Index(weekdayNames, name[:2])
 }
 
 func parseSpans(spanList string) ([]timeSpan, error) {

@@ -11,7 +11,6 @@ import (
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/osmhours"
 	"dorobar.app/server/internal/phone"
-	"dorobar.app/server/internal/textnorm"
 )
 
 var (
@@ -54,8 +53,8 @@ func (p placeParser) parseRow(row csvRow) (model.Place, string, error) {
 		return model.Place{}, "", err
 	}
 	key := buildNaturalKey(row.getText("name"), location)
-	if id := row.getText("id"); id != "" {
-		key = "id/" + textnorm.FoldDigits(id)
+	if id := row.getCode("id"); id != "" {
+		key = "id/" + id
 	}
 	return model.Place{
 		Source:     model.SourceCSV,

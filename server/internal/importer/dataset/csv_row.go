@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"math"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -21,6 +22,8 @@ const maxIDLength = 255
 // numberReplacer converts decimal commas, Persian decimal separators and the minus sign,
 // and removes the direction marks that right-to-left spreadsheets put around numbers.
 var numberReplacer = strings.NewReplacer(",", ".", "٫", ".", "/", ".", "−", "-", "\u200e", "", "\u200f", "")
+
+var wholeNumberPattern = regexp.MustCompile(`^(\d+)[.,]0+$`)
 
 // WarningHandler receives each error that affects only one row or one column of a file.
 type WarningHandler func(warning error)
@@ -44,8 +47,12 @@ func parseRows[Row any](table *csvTable, warn WarningHandler, parseRow func(csvR
 		if err != nil {
 			return Records[Row]{}, err
 		}
-		record, key, err := parseRow(row)
-		switch err = cmp.Or(row.checkCellCount(), err); {
+		var record Row
+		var key string
+		if err = row.checkCellCount(); err == nil {
+			record, key, err = parseRow(row)
+		}
+		switch {
 		case errors.Is(err, errNotStop):
 			records.Skipped.Add(SkipNotStop, 1)
 		case err != nil:
@@ -80,6 +87,11 @@ func (r csvRow) getText(column string) string {
 		return normalizeSpace(r.cells[index])
 	}
 	return ""
+}
+
+// getCode returns an identifier without the digit set and zero fraction that a spreadsheet gave it.
+func (r csvRow) getCode(column string) string {
+	return wholeNumberPattern.ReplaceAllString(textnorm.FoldDigits(r.getText(column)), "$1")
 }
 
 func (r csvRow) checkLength(column string, minLength, maxLength int) error {

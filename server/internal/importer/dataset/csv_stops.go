@@ -7,7 +7,6 @@ import (
 	"io"
 
 	"dorobar.app/server/internal/model"
-	"dorobar.app/server/internal/textnorm"
 )
 
 var errNotStop = errors.New("location_type is not a stop")
@@ -39,7 +38,7 @@ func parseStop(row csvRow, kind model.TransitKind) (model.TransitStop, error) {
 	}
 	return model.TransitStop{
 		// A city's bus and metro feeds can use the same stop_id.
-		SourceKey: fmt.Sprintf("%s/%s", kind, textnorm.FoldDigits(row.getText("stop_id"))),
+		SourceKey: fmt.Sprintf("%s/%s", kind, row.getCode("stop_id")),
 		Kind:      kind,
 		Name:      row.getText("stop_name"),
 		Location:  location,
@@ -47,7 +46,7 @@ func parseStop(row csvRow, kind model.TransitKind) (model.TransitStop, error) {
 }
 
 func checkLocationType(row csvRow) error {
-	switch textnorm.FoldDigits(row.getText("location_type")) {
+	switch row.getCode("location_type") {
 	case "", "0":
 		return nil
 	case "1", "2", "3", "4":

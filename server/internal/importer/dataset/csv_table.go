@@ -1,7 +1,6 @@
 package dataset
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -16,9 +15,12 @@ const (
 	maxTitleRowCount = 20
 )
 
+// lineEndReplacer also converts the bare CR of Excel's "CSV (Macintosh)", which encoding/csv does not split.
+var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
 // csvTable is a delimited text file whose reader is positioned after the header.
 type csvTable struct {
-	text   []byte
+	text   string
 	reader *csv.Reader
 	header []string
 	// columnIndexes has an entry for each known column that the header names.
@@ -27,16 +29,17 @@ type csvTable struct {
 
 // openTable finds the delimiter and the row with which the file names every required column.
 func openTable(file io.Reader, requiredColumns, optionalColumns []string) (*csvTable, error) {
-	text, err := readText(file)
+	content, err := readText(file)
 	if err != nil {
 		return nil, err
 	}
-	if len(bytes.TrimSpace(text)) == 0 {
+	text := lineEndReplacer.Replace(string(content))
+	if !hasText(text) {
 		return nil, errors.New("the file is empty")
 	}
 	fewestMissingColumns := requiredColumns
 	for _, delimiter := range delimiters {
-		reader := csv.NewReader(bytes.NewReader(text))
+		reader := csv.NewReader(strings.NewReader(text))
 		reader.Comma, reader.FieldsPerRecord = delimiter, -1
 		reader.TrimLeadingSpace = delimiter != '\t' // Trimming would remove empty tab-separated cells.
 		for range maxTitleRowCount + 1 {

@@ -17,8 +17,6 @@ import (
 
 const minRingPositionCount = 4
 
-var wgs84Bound = orb.Bound{Min: orb.Point{-maxLngDegrees, -maxLatDegrees}, Max: orb.Point{maxLngDegrees, maxLatDegrees}}
-
 // ReadNeighborhoods reads a GeoJSON FeatureCollection of named polygons. One invalid feature
 // fails the whole file, because its places would be assigned to the adjacent neighborhoods.
 func ReadNeighborhoods(file io.Reader) (Dataset, error) {

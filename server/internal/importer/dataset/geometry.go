@@ -14,6 +14,12 @@ const (
 	coordinateUnitsPerDegree = 10_000_000
 )
 
+var wgs84Bound = orb.Bound{Min: orb.Point{-maxLngDegrees, -maxLatDegrees}, Max: orb.Point{maxLngDegrees, maxLatDegrees}}
+
+func toOrbPoint(location geo.Point) orb.Point {
+	return orb.Point{location.Lng, location.Lat}
+}
+
 func getCentroid(geometry orb.Geometry) geo.Point {
 	centroid, _ := planar.CentroidArea(geometry)
 	rounded := orb.Round(centroid, coordinateUnitsPerDegree).(orb.Point)

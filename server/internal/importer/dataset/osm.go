@@ -51,7 +51,7 @@ func ReadOSM(ctx context.Context, file io.ReadSeeker, countryCode string, option
 	toPlace := func(feature osmFeature) model.Place { return feature.toPlace(countryCode) }
 	return Dataset{
 		Neighborhoods: neighborhoods,
-		Places:        convertFeatures(extract.listFeatures(isPlace), boundary, toPlace),
+		Places:        mergeDuplicatePlaces(convertFeatures(extract.listFeatures(isPlace), boundary, toPlace)),
 		Stops:         convertFeatures(extract.listFeatures(isStop), boundary, osmFeature.toStop),
 	}, nil
 }
@@ -116,12 +116,10 @@ func convertFeatures[Row any](features []osmFeature, boundary orb.MultiPolygon, 
 
 // findSkipReason returns "" when the feature can be imported.
 func (f osmFeature) findSkipReason(boundary orb.MultiPolygon) SkipReason {
-	if f.geometry == nil {
-		return SkipNoGeometry
-	}
-	center := getCentroid(f.geometry)
 	switch {
-	case boundary != nil && !planar.MultiPolygonContains(boundary, orb.Point{center.Lng, center.Lat}):
+	case f.geometry == nil:
+		return SkipNoGeometry
+	case boundary != nil && !planar.MultiPolygonContains(boundary, toOrbPoint(getCentroid(f.geometry))):
 		return SkipOutsideBoundary
 	case f.getName() == "":
 		return SkipNoName
