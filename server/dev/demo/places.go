@@ -6,6 +6,7 @@ import (
 	"dorobar.app/server/internal/category"
 	"dorobar.app/server/internal/geo"
 	"dorobar.app/server/internal/model"
+	"dorobar.app/server/internal/photo"
 	"dorobar.app/server/internal/place"
 	"dorobar.app/server/internal/user"
 )
@@ -64,5 +65,10 @@ func (s *seeder) createPlace(ctx context.Context, entry placeEntry) error {
 		return err
 	}
 	s.places[entry.NameEn] = row
-	return nil
+	if _, err := s.uploadPhotos(ctx, s.members[entry.Owner], photo.Upload{PlaceID: row.ID}, entry.Photos); err != nil {
+		return err
+	}
+	return createEach(ctx, entry.Reviews, func(ctx context.Context, review reviewEntry) error {
+		return s.createReview(ctx, row, review)
+	})
 }

@@ -86,6 +86,7 @@ func DiscardIncompleteSeed(db *gorm.DB) error {
 func (s *seeder) runSteps(ctx context.Context) error {
 	steps := []func(context.Context) error{
 		s.seedGeography, s.seedMembers, s.seedPlaces, s.seedVisits, s.seedSavedPlaces,
+		s.seedThreads, s.seedModeration, s.deleteNotifications,
 	}
 	for _, runStep := range steps {
 		if err := runStep(ctx); err != nil {
@@ -93,6 +94,11 @@ func (s *seeder) runSteps(ctx context.Context) error {
 		}
 	}
 	return nil
+}
+
+// deleteNotifications keeps the first start from announcing all past activity by push and email.
+func (s *seeder) deleteNotifications(context.Context) error {
+	return s.db.Exec("TRUNCATE notifications, jobs").Error
 }
 
 // createEach calls create for each entry, in order, until one fails.

@@ -54,6 +54,8 @@
     - { place: Docharkheh Cafe, daysAgo: 1, intervalDays: 3 }
     - { place: Sahar Bakery, daysAgo: 2, intervalDays: 6 }
     - { place: Aram Yoga House, daysAgo: 4, intervalDays: 8 }
+    - { place: Golchin Fruit, daysAgo: 1, intervalDays: 4 }
+    - { place: Barg Books, daysAgo: 3, intervalDays: 9 }
   savedPlaces: [Narenj Kitchen, Orosi Cafe]
 
 - key: arash

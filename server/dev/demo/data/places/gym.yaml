@@ -58,6 +58,15 @@
       daysAgo: 23.6
       text: Open all night, which is handy, but half of the treadmills are broken.
       photos: [gym]
+    - author: nima
+      rating: 2
+      daysAgo: 24.5
+      text: Too crowded, so I left and had a burger instead.
+      photos: [burger]
+      reports:
+        photo:
+          - reporter: kian
+            reason: The photo was not taken at this gym.
 
 - name: پیلاتس تعادل
   nameEn: Taadol Pilates

@@ -35,7 +35,11 @@
       rating: 1
       daysAgo: 15.2
       text: The new battery lasted a week and nobody answered the phone.
-      reply: We are sorry. Bring it back and we will replace it under warranty.
+      reply: You obviously dropped it. Do not come back.
+      reports:
+        reply:
+          - reporter: farhad
+            reason: The owner’s reply is rude and untrue.
 
 - name: دوچرخه‌سازی رکاب
   nameEn: Rekab Bike Repair

@@ -315,6 +315,16 @@
       rating: 2
       daysAgo: 24.6
       text: Cold fries and a soggy bun. Maybe I came on a bad night.
+    - author: nima
+      rating: 1
+      daysAgo: 8.2
+      text: Skip this place! Message me for half-price vouchers at better restaurants.
+      reports:
+        review:
+          - reporter: arash
+            reason: This is an advertisement, not a review.
+          - reporter: omid
+            reason: تبلیغ است و ربطی به این رستوران ندارد.
 
 - name: فلافل کارون
   nameEn: Karoon Falafel
