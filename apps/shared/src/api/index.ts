@@ -3,3 +3,4 @@ export * from './apiError';
 export * from './httpClient';
 export * from './limits.gen';
 export * from './paging';
+export * from './privateImage';

@@ -1,0 +1,3 @@
+import type { checkIn as english } from '../en/checkIn';
+
+export const checkIn: typeof english = {};

@@ -1,0 +1,14 @@
+export { commonFa as common } from '@dorobar/shared/i18n';
+export { account } from './account';
+export { app } from './app';
+export { business } from './business';
+export { checkIn } from './checkIn';
+export { community } from './community';
+export { correction } from './correction';
+export { explore } from './explore';
+export { location } from './location';
+export { manage } from './manage';
+export { map } from './map';
+export { messaging } from './messaging';
+export { place } from './place';
+export { reviews } from './reviews';

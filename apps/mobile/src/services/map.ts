@@ -1,0 +1,5 @@
+import type { Coordinates } from './location';
+
+export interface MapViewProps {
+  initialCenter: Coordinates;
+}

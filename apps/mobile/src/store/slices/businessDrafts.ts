@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const businessDraftsSlice = createSlice({
+  name: 'businessDrafts',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const messageDraftsSlice = createSlice({
+  name: 'messageDrafts',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reviewDraftsSlice = createSlice({
+  name: 'reviewDrafts',
+  initialState: {},
+  reducers: {},
+});
