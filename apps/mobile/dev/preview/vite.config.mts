@@ -1,0 +1,46 @@
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, mergeConfig, type Plugin } from 'vite';
+import { ports } from '../../../../scripts/ports.mts';
+import { createWebConfig } from '../../../shared/vite.base.mts';
+
+/** Metro runs this Babel plugin on the phone. Without it, animations silently do nothing. */
+const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: /(apps\/mobile\/src|node_modules\/(@gorhom|react-native-(?!web\/))).*\.[jt]sx?$/,
+      code: /['"]worklet['"]|useAnimated|useDerivedValue|Gesture\./,
+    },
+    async handler(source, filename) {
+      const result = await transformAsync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+        ],
+      });
+      return result?.code ? { code: result.code, map: result.map } : null;
+    },
+  },
+};
+
+export default defineConfig(({ mode }) =>
+  mergeConfig(createWebConfig(mode), {
+    root: import.meta.dirname,
+    plugins: [react(), worklets],
+    optimizeDeps: { rolldownOptions: { plugins: [worklets] } },
+    build: { minify: false, reportCompressedSize: false, chunkSizeWarningLimit: Infinity },
+    server: {
+      host: '127.0.0.1',
+      port: ports.preview,
+      strictPort: true,
+      proxy: { '/dev/': `http://127.0.0.1:${ports.api}` },
+    },
+    preview: { port: ports.preview },
+    define: { 'import.meta.env.API_URL': JSON.stringify(`http://localhost:${ports.api}`) },
+  }),
+);
