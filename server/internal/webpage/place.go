@@ -14,7 +14,7 @@ import (
 	"dorobar.app/server/internal/review"
 )
 
-// reviewPageSize keeps a page of maximum-length reviews under 20 KB compressed.
+// reviewPageSize is small because the page has a budget of 20 KB compressed.
 const reviewPageSize = 5
 
 // placeView is the data of the place page and its poster.

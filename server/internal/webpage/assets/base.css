@@ -16,6 +16,7 @@
   --danger: #d70015;
   --star: #ffc107;
   --on-fill: #fff;
+  --tint-opacity: 0.2;
   --fill: var(--accent-fill);
 }
 
@@ -34,6 +35,7 @@
     --success-tint: #0e2a15;
     --warning: #ffb340;
     --danger: #ff6961;
+    --tint-opacity: 0.35;
   }
 }
 
@@ -75,13 +77,11 @@
   --fill: #5856d6;
 }
 
-/* Vazirmatn draws Arabic script only. Latin text uses the system font, as in the app. */
 @font-face {
   font-family: Vazirmatn;
   src: url(vazirmatn.woff2) format('woff2');
   font-weight: 100 900;
   font-display: swap;
-  unicode-range: U+0600-06FF, U+200C-200F, U+FB50-FDFF, U+FE70-FEFF;
 }
 
 * {
@@ -97,9 +97,6 @@ body {
   color: var(--text);
   font:
     1rem/1.5 Vazirmatn,
-    -apple-system,
-    'Segoe UI',
-    Roboto,
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -221,9 +218,9 @@ code {
   position: absolute;
   inset: 0;
   background: var(--fill);
-  opacity: 0.2;
+  opacity: var(--tint-opacity);
   mask:
-    url(streets.svg) center/1200px exclude,
+    url(streets.svg) center/max(100%, 900px) exclude,
     linear-gradient(#000 0 0);
 }
 

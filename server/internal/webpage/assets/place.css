@@ -21,22 +21,21 @@
 }
 
 .gallery {
-  display: grid;
-  grid-template: 1fr 1fr/3fr;
-  grid-auto-columns: 1.4fr 1fr;
-  grid-auto-flow: column;
+  display: flex;
+  flex-wrap: wrap;
   gap: 6px;
-  height: clamp(13rem, 26vw, 19rem);
   overflow: hidden;
   border-radius: 24px;
 }
 .gallery a {
   position: relative;
+  flex: 1;
+  min-height: 5.5rem;
   outline-offset: -3px;
 }
-.gallery a:first-child,
-.gallery a:nth-child(2):not(:nth-last-child(2)) {
-  grid-row: span 2;
+.gallery a:first-child {
+  flex-basis: 100%;
+  min-height: min(52vw, 19rem);
 }
 .gallery img {
   position: absolute;
@@ -263,5 +262,16 @@
   }
   .details {
     grid-area: 2/2/4;
+  }
+  .gallery {
+    display: grid;
+    grid-template: 1fr 1fr/3fr;
+    grid-auto-columns: 1.4fr 1fr;
+    grid-auto-flow: column;
+  }
+  /* With exactly three photos, the last two share a column. */
+  .gallery a:first-child,
+  .gallery a:nth-child(2):not(:nth-last-child(2)) {
+    grid-row: span 2;
   }
 }

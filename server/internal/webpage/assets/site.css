@@ -73,6 +73,9 @@
 .document ul {
   list-style: disc;
 }
+.document ol:lang(fa) {
+  list-style: persian;
+}
 .document li {
   margin-block: 0.5rem;
   margin-inline-start: 1.4rem;
