@@ -49,6 +49,8 @@ CREATE TABLE reports (
     reporter_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     reason      text NOT NULL,
     status      text NOT NULL CHECK (status IN ('open', 'upheld', 'dismissed')),
+    closed_by   uuid,
+    closed_at   timestamptz,
     created_at  timestamptz NOT NULL,
     UNIQUE (target_type, target_id, reporter_id)
 );

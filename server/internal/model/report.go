@@ -40,5 +40,8 @@ type Report struct {
 	ReporterID uuid.UUID
 	Reason     string
 	Status     ReportStatus
+	// ClosedBy is the moderator who upheld or dismissed the report.
+	ClosedBy *uuid.UUID
+	ClosedAt *time.Time
 	CreatedAt  time.Time
 }

@@ -66,8 +66,7 @@ func (s *Service) ListPlaceReviews(
 
 // ListOwnReviews returns the reviews of approved places by authorID, removed ones included, each with its Place.
 func (s *Service) ListOwnReviews(ctx context.Context, authorID uuid.UUID, request paging.Request) (paging.Page[model.Review], error) {
-	query := s.db.WithContext(ctx).Scopes(PreloadContent).Preload("Place").
-		Where("user_id = ? AND (SELECT status FROM places WHERE id = reviews.place_id) = 'approved'", authorID)
+	query := s.db.WithContext(ctx).Scopes(PreloadContent, place.PreloadApproved("reviews.place_id")).Where("user_id = ?", authorID)
 	return newestOrder.FindPage(query, request)
 }
 
