@@ -41,7 +41,7 @@ type Report struct {
 	Reason     string
 	Status     ReportStatus
 	// ClosedBy is the moderator who upheld or dismissed the report.
-	ClosedBy *uuid.UUID
-	ClosedAt *time.Time
-	CreatedAt  time.Time
+	ClosedBy  *uuid.UUID
+	ClosedAt  *time.Time
+	CreatedAt time.Time
 }

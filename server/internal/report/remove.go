@@ -39,6 +39,9 @@ func (s *Service) RemoveContent(ctx context.Context, moderator model.User, targe
 }
 
 func (d decision) applyRemoval(tx *gorm.DB) error {
+	if err := d.checkDismissalConflict(tx); err != nil {
+		return err
+	}
 	if err := d.upholdReports(tx); err != nil {
 		return err
 	}
@@ -46,6 +49,20 @@ func (d decision) applyRemoval(tx *gorm.DB) error {
 		return err
 	}
 	return d.notifyAuthor(tx)
+}
+
+// checkDismissalConflict refuses content that another moderator has just kept and nobody has reported since.
+func (d decision) checkDismissalConflict(tx *gorm.DB) error {
+	var hasConflict bool
+	err := tx.Raw(`
+		SELECT count(*) FILTER (WHERE status = 'open') = 0
+		   AND count(*) FILTER (WHERE status = 'dismissed' AND closed_by <> ? AND closed_at > ?) > 0
+		FROM reports WHERE ?`,
+		d.moderatorID, d.decidedAt.Add(-dismissalConflictWindow), matchTarget(d.content.ReportTarget)).Scan(&hasConflict).Error
+	if hasConflict {
+		return apperror.ErrAlreadyDecided
+	}
+	return err
 }
 
 // upholdReports closes the open reports of the content, and for a review those of its photos.
@@ -56,24 +73,10 @@ func (d decision) upholdReports(tx *gorm.DB) error {
 		condition = gorm.Expr("? OR photo_id = ANY (ARRAY(SELECT id FROM photos WHERE review_id = ?))", condition, d.content.TargetID)
 	}
 	reportCount, err := d.closeReports(tx, condition, model.ReportUpheld)
-	if err != nil {
+	if err != nil || reportCount == 0 {
 		return err
 	}
-	if reportCount == 0 {
-		return d.checkDismissalConflict(tx)
-	}
 	return tx.Model(&model.User{ID: d.content.AuthorID}).Update("upheld_report_count", gorm.Expr("upheld_report_count + 1")).Error
-}
-
-func (d decision) checkDismissalConflict(tx *gorm.DB) error {
-	var reportCount int64
-	err := tx.Model(&model.Report{}).Where(matchTarget(d.content.ReportTarget)).
-		Where("status = 'dismissed' AND closed_by <> ? AND closed_at > ?", d.moderatorID, d.decidedAt.Add(-dismissalConflictWindow)).
-		Count(&reportCount).Error
-	if reportCount > 0 {
-		return apperror.ErrAlreadyDecided
-	}
-	return err
 }
 
 func (d decision) markRemoved(tx *gorm.DB) error {

@@ -36,8 +36,7 @@ func TestWithdrawalDeletesTheReviewAndReversesItsPoints(t *testing.T) {
 
 func TestWithdrawalKeepsRemovedReview(t *testing.T) {
 	f := startFixture(t)
-	created := f.author.CreateReview(f.placeID, 5)
-	f.CreateModerator().RemoveContent("reviews", created.ID).RequireStatus(http.StatusNoContent)
+	created := f.createRemovedReview()
 
 	require.NoError(t, review.WithdrawReview(f.DB, f.author.User.ID, f.placeID, f.Clock.Now()))
 
@@ -60,7 +59,7 @@ func TestDeletingOwnerContentDeletesRepliesAndPhotos(t *testing.T) {
 	f := startFixture(t)
 	created := f.author.CreateReview(f.placeID, 4)
 	expectedPlace := f.getPlace()
-	f.owner.Post(getReviewPath(created)+"/reply", replyBody).RequireStatus(http.StatusOK)
+	f.owner.PostReply(created.ID, "Thank you!").RequireStatus(http.StatusOK)
 	f.owner.UploadPhoto(f.placeID, nil)
 
 	require.NoError(t, review.DeleteUserContent(f.DB, f.owner.User.ID, f.Clock.Now()))

@@ -11,10 +11,7 @@ import (
 	"dorobar.app/server/internal/testutil"
 )
 
-var (
-	editBody  = testutil.JSON{"rating": 2, "text": "The second visit was disappointing."}
-	replyBody = testutil.JSON{"text": "Thank you!"}
-)
+var editBody = testutil.JSON{"rating": 2, "text": "The second visit was disappointing."}
 
 // fixture is a server with one owned place and one member.
 type fixture struct {
@@ -28,6 +25,17 @@ func startFixture(t *testing.T) fixture {
 	server := testutil.StartServer(t)
 	listing, owner := server.CreateOwnedPlace(model.Place{})
 	return fixture{Server: server, placeID: listing.ID, owner: owner, author: server.CreateMember()}
+}
+
+func (f fixture) createRemovedReview() api.Review {
+	created := f.author.CreateReview(f.placeID, 4)
+	f.CreateModerator().RemoveContent("reviews", created.ID).RequireStatus(http.StatusNoContent)
+	return created
+}
+
+func (f fixture) createAnsweredReview() api.Review {
+	created := f.author.CreateReview(f.placeID, 4)
+	return testutil.Decode[api.Review](f.owner.PostReply(created.ID, "Thank you!"), http.StatusOK)
 }
 
 func (f fixture) findAuthor() model.User {

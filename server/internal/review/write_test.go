@@ -153,8 +153,7 @@ func TestOnlyTheAuthorCanChangeReview(t *testing.T) {
 
 func TestRemovedReviewCannotBeEditedDeletedOrPostedAgain(t *testing.T) {
 	f := startFixture(t)
-	created := f.author.CreateReview(f.placeID, 4)
-	f.CreateModerator().RemoveContent("reviews", created.ID).RequireStatus(http.StatusNoContent)
+	created := f.createRemovedReview()
 
 	f.author.Put(getReviewPath(created), editBody).RequireError(http.StatusUnprocessableEntity, "review_removed")
 	f.author.Delete(getReviewPath(created)).RequireError(http.StatusUnprocessableEntity, "review_removed")

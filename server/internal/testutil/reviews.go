@@ -34,6 +34,11 @@ func (c *Client) CreateReview(placeID uuid.UUID, rating int) api.Review {
 	return Decode[api.Review](c.PostReview(placeID, rating), http.StatusCreated)
 }
 
+// PostReply sends text as the reply to reviewID.
+func (c *Client) PostReply(reviewID uuid.UUID, text string) Response {
+	return c.Post("/reviews/"+reviewID.String()+"/reply", JSON{"text": text})
+}
+
 // PostPhoto sends a small JPEG for reviewID, or as the owner's photo when reviewID is nil.
 func (c *Client) PostPhoto(placeID uuid.UUID, reviewID *uuid.UUID) Response {
 	fields := map[string]string{"placeId": placeID.String()}
