@@ -31,3 +31,12 @@ func (s *Server) UpdateAccount(ctx context.Context, request api.UpdateAccountReq
 	}
 	return api.UpdateAccount200JSONResponse(s.toUser(profile, getLanguage(ctx))), nil
 }
+
+func (s *Server) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, s.Accounts.DeleteAccount(ctx, getUser(ctx).ID)
+}
+
+func (s *Server) ExportAccount(ctx context.Context, _ api.ExportAccountRequestObject) (api.ExportAccountResponseObject, error) {
+	export, err := s.Accounts.ExportData(ctx, getUser(ctx).ID, s.getMediaURL(""))
+	return api.ExportAccount200JSONResponse(export), err
+}
