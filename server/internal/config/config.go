@@ -64,7 +64,7 @@ type Config struct {
 func LoadDatabase(environment map[string]string) (Database, error) {
 	settings, err := env.ParseAsWithOptions[Database](env.Options{Environment: environment})
 	if err != nil {
-		return Database{}, nameParseError(err)
+		return Database{}, nameParseErrors(err)
 	}
 	return settings, settings.validate()
 }
@@ -73,8 +73,17 @@ func LoadDatabase(environment map[string]string) (Database, error) {
 func Load(environment map[string]string) (Config, error) {
 	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, nameParseError(err)
+		return Config{}, nameParseErrors(err)
 	}
-	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
+	settings.PublicURL = trimAddress(settings.PublicURL)
+	for _, addresses := range [][]string{settings.TrustedProxies, settings.AllowedOrigins} {
+		for index, address := range addresses {
+			addresses[index] = trimAddress(address)
+		}
+	}
 	return settings, settings.validate()
+}
+
+func trimAddress(address string) string {
+	return strings.TrimRight(strings.TrimSpace(address), "/")
 }

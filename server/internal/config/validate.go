@@ -22,11 +22,17 @@ var parsedVariables = map[string]string{
 	"LogLevel":            "LOG_LEVEL",
 }
 
-func nameParseError(err error) error {
-	if parseError, ok := errors.AsType[env.ParseError](err); ok {
-		return fmt.Errorf("%s: %w", parsedVariables[parseError.Name], parseError.Err)
+func nameParseErrors(err error) error {
+	aggregate, ok := errors.AsType[env.AggregateError](err)
+	if !ok {
+		return err
 	}
-	return err
+	for index, cause := range aggregate.Errors {
+		if parseError, ok := errors.AsType[env.ParseError](cause); ok {
+			aggregate.Errors[index] = fmt.Errorf("%s: %w", parsedVariables[parseError.Name], parseError.Err)
+		}
+	}
+	return errors.Join(aggregate.Errors...)
 }
 
 func (d Database) validate() error {
@@ -69,8 +75,18 @@ func checkCondition(variable string, isValid bool, expected string) error {
 
 func checkURL(variable, value string, schemes ...string) error {
 	parsed, err := url.Parse(value)
-	isValid := err == nil && slices.Contains(schemes, parsed.Scheme) && parsed.Opaque == ""
-	return checkCondition(variable, isValid, "a URL that starts with "+strings.Join(schemes, ":// or ")+"://")
+	if err != nil || !slices.Contains(schemes, parsed.Scheme) || parsed.Opaque != "" {
+		return fmt.Errorf("%s: expected a URL that starts with %s://", variable, strings.Join(schemes, ":// or "))
+	}
+	switch parsed.Scheme {
+	case "http", "https", "s3":
+		return checkCondition(variable, parsed.Host != "", "a URL with a host")
+	case "file":
+		// In file://var/media, "var" is the host, and the directory would be /media.
+		return checkCondition(variable, parsed.Host == "", "file:///absolute/directory, with three slashes")
+	default:
+		return nil
+	}
 }
 
 func isHostPort(address string) bool {

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"errors"
-	"fmt"
 	"math"
 	"net/http"
 	"runtime/debug"
@@ -56,8 +55,10 @@ func (s *Server) writeError(c *gin.Context, err error) {
 	c.AbortWithStatusJSON(status, toErrorResponse(appError, getLanguage(c)))
 }
 
+// handlePanic logs by itself, because the panic canceled the request's context, which silences writeError.
 func (s *Server) handlePanic(c *gin.Context, value any) {
-	s.writeError(c, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
+	s.Logger.Error("request panicked", "route", c.FullPath(), "value", value, "stack", string(debug.Stack()))
+	s.writeError(c, apperror.ErrInternal)
 }
 
 func classifyError(err error) *apperror.Error {

@@ -31,14 +31,16 @@ func NewHandler(server *Server, pages *webpage.Handler) (http.Handler, error) {
 	if err := router.SetTrustedProxies(server.Settings.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(server.logRequest, gin.CustomRecoveryWithWriter(nil, server.handlePanic), setCommonHeaders)
+	recoverPanic := gin.CustomRecoveryWithWriter(nil, server.handlePanic)
+	router.Use(setRoutePattern, server.logRequest, recoverPanic, setCommonHeaders)
 	if origins := server.Settings.AllowedOrigins; len(origins) > 0 {
 		router.Use(allowOrigins(origins))
 	}
 	router.NoRoute(func(c *gin.Context) { server.writeError(c, apperror.ErrNotFound) })
 	router.GET("/ws", server.connectSocket)
 
-	requests := router.Group("", server.rejectInvalidURLText, compressResponse())
+	// A panic that unwinds through the gzip middleware would make it send an empty 200 response.
+	requests := router.Group("", server.rejectInvalidURLText, compressResponse(), recoverPanic)
 	pages.RegisterRoutes(requests)
 	server.registerOperations(requests.Group("", server.checkRequest(operations)))
 	return router, nil
@@ -62,6 +64,11 @@ func copyContext(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) {
 		return next(c.Copy(), request)
 	}
+}
+
+// setRoutePattern exposes the matched route to outer handlers, as http.ServeMux does.
+func setRoutePattern(c *gin.Context) {
+	c.Request.Pattern = c.FullPath()
 }
 
 func setCommonHeaders(c *gin.Context) {

@@ -15,7 +15,12 @@ import (
 	"dorobar.app/server/internal/i18n"
 )
 
-const maxReportedViolations = 20
+const (
+	maxReportedViolations = 20
+	// Validation of a body over maxMultiErrorBytes stops at the first violation,
+	// because collecting one for each item of an oversized array takes seconds.
+	maxMultiErrorBytes = 16 << 10
+)
 
 // schemaViolation is one field that breaks one rule; its text is the message "validation.<rule>".
 type schemaViolation struct {
@@ -52,13 +57,15 @@ func validateRequest(c *gin.Context, current operation) error {
 		PathParams: pathParams,
 		Route:      current.Route,
 		Options: &openapi3filter.Options{
-			MultiError:          true,
+			MultiError:          c.Request.ContentLength <= maxMultiErrorBytes,
 			SkipSettingDefaults: true,
 			// Handlers receive the validated value, not a second, case-insensitive decode.
 			KeepValidatedValue: true,
 			// Upload handlers stream their multipart body.
 			ExcludeRequestBody: !current.acceptsContentType(gin.MIMEJSON),
 			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+			// The details are the invalid value as indented JSON, whose size is quadratic in its nesting depth.
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()},
 		},
 	})
 	if err != nil {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -43,6 +44,12 @@ func NewWorker(db *gorm.DB, redisClient *redis.Client, queueName string, clock c
 // RegisterHandler sets the handler of jobType. Call it before Run.
 func (w *Worker) RegisterHandler(jobType Type, handler Handler) {
 	w.handlers[jobType] = handler
+}
+
+// CountPendingJobs returns the number of jobs that have not succeeded yet, on all replicas.
+func (w *Worker) CountPendingJobs(ctx context.Context) (jobCount int64, err error) {
+	err = w.db.WithContext(ctx).Model(&job{}).Count(&jobCount).Error
+	return jobCount, err
 }
 
 // Run processes jobs until ctx is canceled, then waits for the running handlers.
@@ -111,7 +118,12 @@ func (w *Worker) processTask(ctx context.Context, task *asynq.Task) error {
 	return nil
 }
 
-func (w *Worker) processJob(ctx context.Context, jobID string) error {
+func (w *Worker) processJob(ctx context.Context, jobID string) (err error) {
+	defer func() {
+		if value := recover(); value != nil {
+			err = fmt.Errorf("panic: %v\n%s", value, debug.Stack())
+		}
+	}()
 	var pendingJob job
 	lookup := w.db.WithContext(ctx).Limit(1).Find(&pendingJob, "id = ?", jobID)
 	if lookup.RowsAffected == 0 {

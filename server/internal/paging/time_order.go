@@ -8,10 +8,18 @@ import (
 	"gorm.io/gorm"
 )
 
+// The years that a cursor issued by this server can have.
+const minCursorYear, maxCursorYear = 1970, 2999
+
 // TimeKey is the sort key of a list ordered by a timestamp, with an ID that breaks ties.
 type TimeKey struct {
 	Time time.Time `json:"time"`
 	ID   uuid.UUID `json:"id"`
+}
+
+// IsValid reports whether a decoded key can be that of a stored row.
+func (k TimeKey) IsValid() bool {
+	return k.ID != uuid.Nil && k.Time.Year() >= minCursorYear && k.Time.Year() <= maxCursorYear
 }
 
 // TimeOrder describes a list ordered by a TimeKey. The column names are constants, never user input.
@@ -30,7 +38,7 @@ func (o TimeOrder[Item]) FindPage(query *gorm.DB, request Request) (Page[Item], 
 	}
 	if request.Cursor != "" {
 		key, err := DecodeCursor[TimeKey](request.Cursor)
-		if err != nil || key.ID == uuid.Nil {
+		if err != nil || !key.IsValid() {
 			return Page[Item]{}, ErrInvalidCursor
 		}
 		query = query.Where(fmt.Sprintf("(%s, %s) %s (?, ?)", o.TimeColumn, o.IDColumn, operator), key.Time, key.ID)
