@@ -26,6 +26,7 @@ CREATE TABLE sign_in_codes (
     attempt_count integer NOT NULL DEFAULT 0,
     expires_at    timestamptz NOT NULL
 );
+CREATE INDEX sign_in_codes_expiry_index ON sign_in_codes (expires_at);
 
 CREATE TABLE sessions (
     id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -16,3 +16,6 @@ CREATE TABLE idempotency_records (
     created_at   timestamptz NOT NULL,
     PRIMARY KEY (user_id, key)
 );
+
+-- Serves the scheduled cleanup.
+CREATE INDEX notifications_cleanup_index ON notifications (created_at);

@@ -18,6 +18,7 @@ import (
 	"dorobar.app/server/internal/database"
 	"dorobar.app/server/internal/httpapi"
 	"dorobar.app/server/internal/jobs"
+	"dorobar.app/server/internal/metrics"
 	"dorobar.app/server/internal/realtime"
 	"dorobar.app/server/internal/search"
 	"dorobar.app/server/internal/storage"
@@ -42,26 +43,29 @@ type App struct {
 	settings config.Config
 	clock    clock.Clock
 	logger   *slog.Logger
+	metrics  *metrics.Registry
 }
 
 // New connects to PostgreSQL and the media store and builds the services.
 // Redis may be unreachable: browsing does not need it.
 func New(ctx context.Context, settings config.Config, clock clock.Clock, logger *slog.Logger) (*App, error) {
-	app := &App{settings: settings, clock: clock, logger: logger}
+	app := &App{settings: settings, clock: clock, logger: logger, metrics: metrics.NewRegistry()}
 	if err := app.openDependencies(ctx); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	if err := app.wireServices(); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
+	app.metrics.RegisterJobCount(app.Worker.CountPendingJobs)
+	app.Handler = app.metrics.InstrumentHandler(app.Handler)
 	return app, nil
 }
 
 func (a *App) openDependencies(ctx context.Context) (err error) {
-	if a.DB, err = a.openPool(nil); err != nil {
+	if a.DB, err = a.openPool("general", nil); err != nil {
 		return err
 	}
-	if a.SearchDB, err = a.openPool(search.PlannerSettings); err != nil {
+	if a.SearchDB, err = a.openPool("search", search.PlannerSettings); err != nil {
 		return err
 	}
 	if a.Store, err = storage.Open(ctx, a.settings.MediaStorageURL); err != nil {
@@ -78,12 +82,21 @@ func (a *App) openDependencies(ctx context.Context) (err error) {
 	return nil
 }
 
-func (a *App) openPool(plannerSettings map[string]string) (*gorm.DB, error) {
+func (a *App) openPool(poolName string, plannerSettings map[string]string) (*gorm.DB, error) {
 	runtimeParams := map[string]string{"statement_timeout": statementTimeout, "jit": "off"}
 	maps.Copy(runtimeParams, plannerSettings)
-	return database.Open(database.Options{
+	db, err := database.Open(database.Options{
 		Settings: a.settings.Database, Clock: a.clock, Logger: a.logger, RuntimeParams: runtimeParams,
 	})
+	if err != nil {
+		return nil, err
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	a.metrics.RegisterPool(poolName, pool)
+	return db, nil
 }
 
 // Close releases the connections.

@@ -8,8 +8,10 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
+	"dorobar.app/server/internal/cleanup"
 	"dorobar.app/server/internal/httpapi"
 )
 
@@ -20,13 +22,21 @@ const (
 	maxHeaderBytes    = 16 << 10
 )
 
-// Serve runs the HTTP server, the socket fan-out and the job worker until ctx is canceled.
+// Serve runs the HTTP servers, the socket fan-out, the job worker and the cleanup until ctx is canceled.
 // Requests in progress then have shutdownTimeout to finish.
 func (a *App) Serve(ctx context.Context) error {
+	redis.SetLogger(redisLogger{a.logger})
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(ctx, "HTTP_ADDR", a.settings.HTTPAddr, a.Handler) })
+	if address := a.settings.MetricsAddr; address != "" {
+		group.Go(func() error { return a.serveHTTP(ctx, "METRICS_ADDR", address, a.metrics.NewHandler()) })
+	}
 	group.Go(func() error { return a.Hub.Run(ctx) })
 	group.Go(func() error { return a.Worker.Run(ctx) })
+	group.Go(func() error {
+		cleanup.Run(ctx, a.DB, a.clock, a.logger)
+		return nil
+	})
 	return group.Wait()
 }
 
@@ -56,4 +66,13 @@ func (a *App) serveHTTP(ctx context.Context, variable, address string, handler h
 		defer cancel()
 		return server.Shutdown(shutdownCtx)
 	}
+}
+
+// redisLogger replaces go-redis's process-wide logger, which writes unstructured lines to stderr.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.logger.WarnContext(ctx, "redis client", "detail", fmt.Sprintf(format, arguments...))
 }
