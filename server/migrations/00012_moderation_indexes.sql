@@ -3,4 +3,3 @@
 CREATE INDEX places_unapproved_index ON places (status, submitted_at, id) WHERE status <> 'approved';
 
 CREATE INDEX users_created_index ON users (created_at, id);
-CREATE INDEX users_suspended_index ON users (created_at, id) WHERE suspended_at IS NOT NULL;

@@ -32,6 +32,17 @@ func TestSuspensionEndsSessions(t *testing.T) {
 	member.Get("/me").RequireStatus(http.StatusUnauthorized)
 }
 
+func TestSuspensionClosesSockets(t *testing.T) {
+	const closeCodeUnauthenticated = 4401
+	server := testutil.StartServer(t)
+	member := server.CreateMember()
+	socket := member.ConnectSocket()
+
+	suspendMember(server.CreateModerator(), member)
+
+	socket.RequireClose(closeCodeUnauthenticated)
+}
+
 func TestReinstatedMemberCanSignIn(t *testing.T) {
 	server := testutil.StartServer(t)
 	moderator, member := server.CreateModerator(), server.CreateMember()

@@ -1,11 +1,13 @@
 package moderation_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dorobar.app/server/api"
 	"dorobar.app/server/internal/model"
@@ -53,6 +55,17 @@ func TestPlaceDecisionIsStoredAuditedAndNotified(t *testing.T) {
 			ModeratorName: "Test Moderator", TargetID: business.ID, TargetName: business.Name, Reason: testCase.expectedReason,
 		}, entry)
 	}
+}
+
+func TestRegistrationAppearsInSearchAfterApproval(t *testing.T) {
+	server := testutil.StartServer(t)
+	business := testutil.Decode[api.PlaceDetail](server.CreateMember().Post("/businesses", testutil.BuildBusinessInput(nil)), http.StatusCreated)
+	searchPath := fmt.Sprintf("/places?q=docharkheh&lat=%v&lng=%v", business.Lat, business.Lng)
+	require.Empty(t, testutil.Decode[api.PlaceList](server.Visitor.Get(searchPath), http.StatusOK).Items)
+
+	server.CreateModerator().Post(getPlacePath(business.ID)+"/approve", nil).RequireStatus(http.StatusOK)
+
+	assert.Len(t, testutil.Decode[api.PlaceList](server.Visitor.Get(searchPath), http.StatusOK).Items, 1)
 }
 
 func TestPlaceDecisionInAnyOtherStatusIsRefused(t *testing.T) {

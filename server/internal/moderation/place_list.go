@@ -2,9 +2,6 @@ package moderation
 
 import (
 	"context"
-	"database/sql"
-	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -12,7 +9,6 @@ import (
 	"dorobar.app/server/internal/paging"
 	"dorobar.app/server/internal/place"
 	"dorobar.app/server/internal/similarity"
-	"dorobar.app/server/internal/textnorm"
 	"dorobar.app/server/internal/user"
 )
 
@@ -21,12 +17,6 @@ var registrationOrder = paging.TimeOrder[model.Place]{
 	IDColumn:      "places.id",
 	IsOldestFirst: true,
 	GetKey:        func(row model.Place) paging.TimeKey { return paging.TimeKey{Time: row.SubmittedAt, ID: row.ID} },
-}
-
-// PlaceFilter selects places. Its zero value selects all of them.
-type PlaceFilter struct {
-	Query  string
-	Status model.PlaceStatus
 }
 
 // PlaceItem is a list row. Place has its Neighborhood and that neighborhood's City loaded.
@@ -48,38 +38,6 @@ type PlaceDetail struct {
 func (s *Service) ListRegistrations(ctx context.Context, request paging.Request) (paging.Page[PlaceItem], error) {
 	query := s.db.WithContext(ctx).Scopes(place.JoinNeighborhood).Where("places.status = 'pending'")
 	page, err := registrationOrder.FindPage(query, request)
-	if err != nil {
-		return paging.Page[PlaceItem]{}, err
-	}
-	return s.flagDuplicates(ctx, page)
-}
-
-// SearchPlaces returns the places that match filter. They are ordered by ID,
-// because any other order would need one more index that every import maintains.
-func (s *Service) SearchPlaces(ctx context.Context, filter PlaceFilter, request paging.Request) (paging.Page[PlaceItem], error) {
-	query := s.db.WithContext(ctx).Scopes(place.JoinNeighborhood)
-	if filter.Status != "" {
-		query = query.Where("places.status = ?", filter.Status)
-	}
-	if strings.TrimSpace(filter.Query) != "" {
-		// Approved and other places have separate partial indexes; each branch selects one.
-		query = query.Where(`(
-			(places.status = 'approved' AND places.search_tokens @@ CAST(@tokens AS tsquery)) OR
-			(places.status <> 'approved' AND places.search_tokens @@ CAST(@tokens AS tsquery))
-		)`, sql.Named("tokens", textnorm.BuildSearchQuery(filter.Query)))
-	}
-	if request.Cursor != "" {
-		lastID, err := paging.DecodeCursor[uuid.UUID](request.Cursor)
-		if err != nil || lastID == uuid.Nil {
-			return paging.Page[PlaceItem]{}, paging.ErrInvalidCursor
-		}
-		query = query.Where("places.id > ?", lastID)
-	}
-	var rows []model.Place
-	if err := query.Order("places.id").Limit(request.Limit + 1).Find(&rows).Error; err != nil {
-		return paging.Page[PlaceItem]{}, fmt.Errorf("search places: %w", err)
-	}
-	page, err := paging.BuildPage(rows, request.Limit, func(row model.Place) uuid.UUID { return row.ID })
 	if err != nil {
 		return paging.Page[PlaceItem]{}, err
 	}

@@ -3,7 +3,6 @@ package place
 import (
 	"fmt"
 	"strings"
-	"unicode"
 
 	"gorm.io/gorm"
 
@@ -14,9 +13,8 @@ import (
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/neighborhood"
 	"dorobar.app/server/internal/phone"
+	"dorobar.app/server/internal/textnorm"
 )
-
-const brailleBlank = '\u2800'
 
 var (
 	errBlankName   = apperror.NewFieldError("name", "blank_name")
@@ -106,8 +104,5 @@ func toOptionalText(text string) *string {
 }
 
 func hasVisibleCharacter(text string) bool {
-	return strings.ContainsFunc(text, func(r rune) bool {
-		return unicode.In(r, unicode.Letter, unicode.Number, unicode.Punct, unicode.Symbol) &&
-			!unicode.Is(unicode.Other_Default_Ignorable_Code_Point, r) && r != brailleBlank
-	})
+	return strings.TrimFunc(text, textnorm.IsInvisible) != ""
 }

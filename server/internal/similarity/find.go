@@ -2,8 +2,8 @@
 package similarity
 
 import (
-	"encoding/json"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -55,29 +55,28 @@ func FindMatches(db *gorm.DB, subjects ...model.Place) (map[uuid.UUID][]Match, e
 }
 
 func listCandidates(db *gorm.DB, subjects []model.Place) ([]candidate, error) {
-	locations := make([]geo.Point, len(subjects))
-	for index, subject := range subjects {
-		locations[index] = subject.Location
+	if len(subjects) == 0 {
+		return nil, nil
 	}
-	locationsJSON, err := json.Marshal(locations)
-	if err != nil {
-		return nil, err
+	var rowPlaceholders []string
+	var rowValues []any
+	for index, subject := range subjects {
+		rowPlaceholders = append(rowPlaceholders, "(CAST(? AS integer), sphere_point(?, ?))")
+		rowValues = append(rowValues, index, subject.Location.Lat, subject.Location.Lng)
 	}
 	var candidates []candidate
-	err = db.Raw(`
-		SELECT subjects.ordinality - 1 AS subject_index, nearby.id, nearby.name, nearby.name_en
-		FROM ROWS FROM (json_to_recordset(?) AS ("Lat" float8, "Lng" float8)) WITH ORDINALITY AS subjects,
-		     sphere_point("Lat", "Lng") AS origin,
-		     LATERAL (
-		         SELECT id, name, name_en, position <-> origin AS distance
-		         FROM places
-		         WHERE status = 'approved' AND position <@ cube_enlarge(origin, ?, 3)
-		         ORDER BY distance
-		         LIMIT ?
-		     ) AS nearby
-		WHERE nearby.distance <= ?
-		ORDER BY nearby.distance, nearby.id`,
-		string(locationsJSON), radiusMeters, maxCandidateCount, radiusMeters,
+	err := db.Raw(`
+		SELECT subject_index, id, name, name_en
+		FROM (VALUES ?) AS subjects (subject_index, origin), LATERAL (
+			SELECT id, name, name_en, position <-> origin AS distance
+			FROM places
+			WHERE status = 'approved' AND position <@ cube_enlarge(origin, ?, 3)
+			ORDER BY distance
+			LIMIT ?
+		) AS nearby
+		WHERE distance <= ?
+		ORDER BY distance, id`,
+		gorm.Expr(strings.Join(rowPlaceholders, ", "), rowValues...), radiusMeters, maxCandidateCount, radiusMeters,
 	).Find(&candidates).Error
 	return candidates, err
 }
