@@ -43,6 +43,7 @@ func (s *seeder) seedGeography(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	s.setDaysAgo(placeAgeDays)
 	if s.city, err = importer.AddCity(ctx, s.db, tehran); err != nil {
 		return err
 	}
