@@ -79,6 +79,9 @@ func importFile(db *gorm.DB, request Request, readFile func(*os.File, model.City
 	if err != nil {
 		return Summary{}, fmt.Errorf("read %s: %w", request.Path, err)
 	}
+	shuffleRows(content.Places.Rows)
+	shuffleRows(content.Stops.Rows)
+
 	var summary Summary
 	err = db.Transaction(func(tx *gorm.DB) error {
 		summary, err = cityWriter{tx: tx, city: city, progress: progress}.writeDataset(content)

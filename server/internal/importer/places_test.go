@@ -91,12 +91,28 @@ func TestImportSkipsPlacesOutsideTheCoveredArea(t *testing.T) {
 	assert.Equal(t, "Within 3 km", listByName[model.Place](city)[0].Name)
 }
 
-func TestImportWritesMoreRowsThanOneStatementHolds(t *testing.T) {
-	city := createCoveredCity(t)
-	rows := make([]string, 2500)
+func buildRowsAlongMeridian(rowCount int) []string {
+	rows := make([]string, rowCount)
 	for index := range rows {
 		rows[index] = fmt.Sprintf("%d,Branch,store,35.75%04[1]d,51.41", index)
 	}
+	return rows
+}
+
+func TestSpatiallySortedRowsKeepTheIndexesSmall(t *testing.T) {
+	const maxIndexBytes = 10 << 20
+	city := createCoveredCity(t)
+
+	city.importPlaces(buildRowsAlongMeridian(500)...)
+
+	var indexBytes int
+	require.NoError(t, city.db.Raw("SELECT pg_indexes_size('places')").Scan(&indexBytes).Error)
+	assert.Less(t, indexBytes, maxIndexBytes)
+}
+
+func TestImportWritesMoreRowsThanOneStatementHolds(t *testing.T) {
+	city := createCoveredCity(t)
+	rows := buildRowsAlongMeridian(2500)
 
 	counts := city.importPlaces(rows...)
 

@@ -1,6 +1,8 @@
 package importer
 
 import (
+	"math/rand/v2"
+
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -16,6 +18,12 @@ func upsertRows[Row any](tx *gorm.DB, rows []Row, columns []string, conditions .
 		DoUpdates: clause.AssignmentColumns(columns),
 		Where:     clause.Where{Exprs: conditions},
 	}).CreateInBatches(rows, batchRowCount)
+}
+
+// shuffleRows removes a file's spatial order. A GiST index on cube splits unevenly when points
+// arrive in order along a line, so that its size and the insert time grow quadratically.
+func shuffleRows[Row any](rows []Row) {
+	rand.Shuffle(len(rows), func(i, j int) { rows[i], rows[j] = rows[j], rows[i] })
 }
 
 func indexRows[Row any](rows []Row, getKey func(*Row) string) map[string]*Row {
