@@ -14,17 +14,26 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
 
+const fullHeightOptions = {
+  snapPoints: ['94%'],
+  enableDynamicSizing: false,
+  enableContentPanningGesture: false,
+};
+
 interface SheetProps {
   /** Read by screen readers. */
   label: string;
   /** Called once the sheet has slid away. The caller then stops rendering it. */
   onDismiss: () => void;
+  /** Fills the screen, for content that has its own scrolling list. */
+  isFullHeight?: boolean;
   /** Receives the function that slides the sheet away. */
   children: (closeSheet: () => void) => ReactNode;
 }
 
 /** A modal bottom sheet that is as tall as its content. It opens when it mounts. */
-export function Sheet({ label, onDismiss, children }: SheetProps) {
+export function Sheet({ label, onDismiss, isFullHeight, children }: SheetProps) {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const closeSheet = useCallback(() => sheetRef.current?.dismiss(), []);
@@ -35,6 +44,18 @@ export function Sheet({ label, onDismiss, children }: SheetProps) {
     sheetRef.current?.present();
   }, []);
 
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={closeSheet}
+      style={isFullHeight ? styles.fullHeightContent : { paddingBottom: bottom + 12 }}
+    >
+      {children(closeSheet)}
+    </View>
+  );
+
   return (
     <BottomSheetModal
       ref={sheetRef}
@@ -43,18 +64,9 @@ export function Sheet({ label, onDismiss, children }: SheetProps) {
       stackBehavior="push"
       backdropComponent={SheetBackdrop}
       {...sheetAppearance}
+      {...(isFullHeight && fullHeightOptions)}
     >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={label}
-          onAccessibilityEscape={closeSheet}
-          style={{ paddingBottom: bottom + 12 }}
-        >
-          {children(closeSheet)}
-        </View>
-      </BottomSheetScrollView>
+      {isFullHeight ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
     </BottomSheetModal>
   );
 }
@@ -112,4 +124,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   backdrop: { backgroundColor: colors.scrim },
   backdropButton: { flex: 1 },
+  fullHeightContent: { flex: 1 },
 }));
