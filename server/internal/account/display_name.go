@@ -6,12 +6,10 @@ import (
 	"unicode"
 
 	"dorobar.app/server/internal/apperror"
+	"dorobar.app/server/internal/textnorm"
 )
 
-const (
-	minVisibleCharacters = 2
-	blankBraillePattern  = '\u2800'
-)
+const minVisibleCharacters = 2
 
 // ErrInvalidDisplayName reports a name with fewer than minVisibleCharacters visible characters.
 var ErrInvalidDisplayName = apperror.NewFieldError("displayName", "invalid_display_name")
@@ -23,13 +21,8 @@ func normalizeDisplayName(text string) (string, error) {
 		return unicode.In(character, unicode.Cc, unicode.Bidi_Control) && !unicode.IsSpace(character)
 	})
 	displayName := strings.Join(strings.Fields(string(characters)), " ")
-	if len(slices.DeleteFunc(characters, isInvisible)) < minVisibleCharacters {
+	if len(slices.DeleteFunc(characters, textnorm.IsInvisible)) < minVisibleCharacters {
 		return "", ErrInvalidDisplayName
 	}
 	return displayName, nil
-}
-
-func isInvisible(character rune) bool {
-	return character == blankBraillePattern ||
-		unicode.In(character, unicode.White_Space, unicode.Cf, unicode.Mn, unicode.Other_Default_Ignorable_Code_Point)
 }
