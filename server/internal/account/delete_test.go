@@ -6,7 +6,6 @@ import (
 	"os"
 	"path/filepath"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -99,10 +98,10 @@ func TestDeletionDeletesAvatarAndPhotoFiles(t *testing.T) {
 
 	deleteAccount(owner)
 
-	assert.Eventually(t, func() bool {
-		files, err := os.ReadDir(mediaDirectory)
-		return err == nil && len(files) == 0
-	}, 30*time.Second, 20*time.Millisecond)
+	server.WaitForDueJobs()
+	files, err := os.ReadDir(mediaDirectory)
+	require.NoError(t, err)
+	assert.Empty(t, files)
 }
 
 func TestDeletionKeepsOnlyOnceApprovedBusinessesUnclaimed(t *testing.T) {
