@@ -71,14 +71,11 @@ func (f fixture) listMediaFiles() (names []string) {
 	return names
 }
 
-// processJobs runs the worker until no job for an image is left, delayed ones included.
+// processJobs runs the scheduled jobs, delayed ones included.
 func (f fixture) processJobs() {
 	f.Clock.Advance(time.Hour)
 	f.StartWorker()
-	require.Eventually(f.t, func() bool {
-		var jobCount int64
-		return f.DB.Table("jobs").Where("argument LIKE '%.jpg'").Count(&jobCount).Error == nil && jobCount == 0
-	}, time.Minute, 50*time.Millisecond)
+	f.WaitForDueJobs()
 }
 
 func deletePhoto(client *testutil.Client, photo api.Photo) testutil.Response {

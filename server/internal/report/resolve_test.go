@@ -14,13 +14,6 @@ import (
 	"dorobar.app/server/internal/testutil"
 )
 
-func (f fixture) listAuditActions() (actions []model.AuditAction) {
-	for _, entry := range testutil.ListRows[model.AuditEntry](f.Server) {
-		actions = append(actions, entry.Action)
-	}
-	return actions
-}
-
 func (f fixture) removeEveryTarget() {
 	for _, target := range []model.ReportTarget{f.message, f.reply, f.photo, f.review} {
 		f.removeTarget(target).RequireStatus(http.StatusNoContent)
@@ -107,7 +100,7 @@ func TestEveryDecisionIsAudited(t *testing.T) {
 
 	assert.ElementsMatch(t, []model.AuditAction{
 		model.AuditReportsDismissed, model.AuditMessageRemoved, model.AuditReplyRemoved, model.AuditPhotoRemoved, model.AuditReviewRemoved,
-	}, f.listAuditActions())
+	}, f.ListAuditActions())
 }
 
 func TestDecisionAfterRemovalIsRefused(t *testing.T) {
@@ -127,7 +120,7 @@ func TestReplayedRemovalSucceedsWithoutSecondEffect(t *testing.T) {
 	f.removeTarget(f.review).RequireStatus(http.StatusNoContent)
 	f.removeTarget(f.review).RequireStatus(http.StatusNoContent)
 
-	assert.Len(t, f.listAuditActions(), 1)
+	assert.Len(t, f.ListAuditActions(), 1)
 }
 
 func TestDismissalClosesOnlyItsTargetAndKeepsTheContent(t *testing.T) {
@@ -150,7 +143,7 @@ func TestConcurrentDismissalAndRemovalHaveOneOutcome(t *testing.T) {
 	requests.Wait()
 
 	assert.ElementsMatch(t, []int{http.StatusNoContent, http.StatusConflict}, statuses)
-	assert.Len(t, f.listAuditActions(), 1)
+	assert.Len(t, f.ListAuditActions(), 1)
 }
 
 func TestAnotherModeratorsDismissalRefusesRemovalForTenMinutes(t *testing.T) {
@@ -160,4 +153,13 @@ func TestAnotherModeratorsDismissalRefusesRemovalForTenMinutes(t *testing.T) {
 	f.removeTarget(f.review).RequireError(http.StatusConflict, "already_decided")
 	f.Clock.Advance(10 * time.Minute)
 	f.removeTarget(f.review).RequireStatus(http.StatusNoContent)
+}
+
+func TestConcurrentRemovalsHaveOneEffect(t *testing.T) {
+	f := startReportedFixture(t)
+	path := "/moderation/photos/" + f.photo.TargetID.String() + "/remove"
+
+	f.DecideConcurrently(path, path, path)
+
+	assert.Equal(t, 10, f.findMember().Points)
 }

@@ -50,15 +50,6 @@ func (f fixture) getListPath() string {
 	return "/places/" + f.placeID.String() + "/reviews"
 }
 
-func (f fixture) listEvents(recipient *testutil.Client) (events []model.NotificationEvent) {
-	for _, notification := range testutil.ListRows[model.Notification](f.Server) {
-		if notification.UserID == recipient.User.ID {
-			events = append(events, notification.Event)
-		}
-	}
-	return events
-}
-
 func getReviewPath(review api.Review) string {
 	return "/reviews/" + review.ID.String()
 }

@@ -28,7 +28,7 @@ func TestEditedReplyReplacesTheTextWithoutSecondNotification(t *testing.T) {
 	f.owner.PostReply(created.ID, "Come again!").RequireStatus(http.StatusOK)
 
 	assert.Equal(t, new("Come again!"), getReview(f.Visitor, created).OwnerReply)
-	assert.Equal(t, []model.NotificationEvent{model.EventReplyReceived}, f.listEvents(f.author))
+	assert.Equal(t, []model.NotificationEvent{model.EventReplyReceived}, f.ListNotificationEvents(f.author.User.ID))
 }
 
 func TestReplyByBlockedOwnerDoesNotNotifyTheAuthor(t *testing.T) {
@@ -37,7 +37,7 @@ func TestReplyByBlockedOwnerDoesNotNotifyTheAuthor(t *testing.T) {
 
 	f.createAnsweredReview()
 
-	assert.Empty(t, f.listEvents(f.author))
+	assert.Empty(t, f.ListNotificationEvents(f.author.User.ID))
 }
 
 func TestOnlyThePlaceOwnerCanChangeReply(t *testing.T) {
@@ -64,5 +64,5 @@ func TestDeletingReplyAlsoDeletesItsPendingNotification(t *testing.T) {
 	f.owner.Delete(getReviewPath(created) + "/reply").RequireStatus(http.StatusNoContent)
 
 	assert.Nil(t, getReview(f.Visitor, created).OwnerReply)
-	assert.Empty(t, f.listEvents(f.author))
+	assert.Empty(t, f.ListNotificationEvents(f.author.User.ID))
 }

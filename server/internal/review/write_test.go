@@ -117,7 +117,7 @@ func TestReviewNotifiesTheOwner(t *testing.T) {
 
 	f.author.CreateReview(f.placeID, 4)
 
-	assert.Equal(t, []model.NotificationEvent{model.EventReviewReceived}, f.listEvents(f.owner))
+	assert.Equal(t, []model.NotificationEvent{model.EventReviewReceived}, f.ListNotificationEvents(f.owner.User.ID))
 }
 
 func TestReviewByBlockedMemberDoesNotNotifyTheOwner(t *testing.T) {
@@ -126,7 +126,7 @@ func TestReviewByBlockedMemberDoesNotNotifyTheOwner(t *testing.T) {
 
 	f.author.CreateReview(f.placeID, 4)
 
-	assert.Empty(t, f.listEvents(f.owner))
+	assert.Empty(t, f.ListNotificationEvents(f.owner.User.ID))
 }
 
 func TestEditUpdatesTheRatingWithoutPoints(t *testing.T) {
