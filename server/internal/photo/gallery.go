@@ -16,7 +16,8 @@ import (
 )
 
 // coverSortTime is the cover's time in a cursor, which sorts it before every other photo.
-var coverSortTime = time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)
+// Its year is the last that paging.TimeKey accepts.
+var coverSortTime = time.Date(2999, time.January, 1, 0, 0, 0, 0, time.UTC)
 
 // ListPlacePhotos returns a place's cover followed by its newest photos. viewer is nil for a visitor.
 func (s *Service) ListPlacePhotos(

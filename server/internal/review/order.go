@@ -3,7 +3,6 @@ package review
 import (
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dorobar.app/server/internal/model"
@@ -44,7 +43,7 @@ type rankKey struct {
 func (o rankOrder) findPage(query *gorm.DB, request paging.Request) (paging.Page[model.Review], error) {
 	if request.Cursor != "" {
 		key, err := paging.DecodeCursor[rankKey](request.Cursor)
-		if err != nil || key.Rank == nil || key.ID == uuid.Nil {
+		if err != nil || key.Rank == nil || !key.IsValid() {
 			return paging.Page[model.Review]{}, paging.ErrInvalidCursor
 		}
 		query = query.Where("("+o.rankSQL+", created_at, id) < (?, ?, ?)", *key.Rank, key.Time, key.ID)
