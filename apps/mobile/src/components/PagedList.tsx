@@ -5,7 +5,7 @@ import { useTheme } from '@dorobar/shared/theme';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useToast } from '../hooks/useToast';
 
@@ -27,6 +27,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   skeleton?: ReactElement;
   /** Keeps the rows of the previous argument while new ones load, as search does. */
   keepsPreviousItems?: boolean;
+  /** Called on pull to refresh, in addition to refetching query. */
+  onRefresh?: () => void;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -37,6 +39,7 @@ export function PagedList<Item>({
   skeleton = <SkeletonRows />,
   keepsPreviousItems,
   contentContainerStyle,
+  onRefresh,
   ...listProps
 }: PagedListProps<Item>) {
   const bottomInset = useBottomInset();
@@ -48,6 +51,7 @@ export function PagedList<Item>({
 
   async function refreshItems() {
     setIsRefreshing(true);
+    onRefresh?.();
     const { error } = await query.refetch();
     setIsRefreshing(false);
     if (error && items.length > 0) {
@@ -80,7 +84,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       onRefresh={refreshItems}
       refreshing={isRefreshing}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       // New rows at the top, such as the results of a new query, must be visible.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,15 +1,30 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
-import { useServices } from '../services';
-import { useAppDispatch } from '../store/hooks';
-import { positionFound } from '../store/slices/location';
+import { AppState } from 'react-native';
+import { useGetCoverageQuery } from '../store/endpoints/neighborhoods';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { refreshLocation } from '../store/locationThunks';
+import { coverageFound, selectDeviceSearchPoint } from '../store/slices/location';
 
-/** Keeps the location slice current. Mounted once. */
+/** Updates the location slice at launch and on each return to the foreground. Mounted once. */
 export function useLocationTracking() {
   const dispatch = useAppDispatch();
-  const { location } = useServices();
+  const searchPoint = useAppSelector(selectDeviceSearchPoint);
+  const { currentData: coverage } = useGetCoverageQuery(searchPoint ?? skipToken);
+
   useEffect(() => {
-    void location
-      .getPosition('recent')
-      .then(result => result.status === 'found' && dispatch(positionFound(result.position)));
-  }, [dispatch, location]);
+    void dispatch(refreshLocation());
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        void dispatch(refreshLocation());
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (coverage) {
+      dispatch(coverageFound(coverage));
+    }
+  }, [coverage, dispatch]);
 }

@@ -1,8 +1,16 @@
 import type { Neighborhood } from '@dorobar/shared/api';
-import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { Coordinates } from '../services/location';
 import { useAppSelector } from '../store/hooks';
-import { selectDeviceNeighborhood, selectDevicePosition } from '../store/slices/location';
+import {
+  selectDeviceNeighborhood,
+  selectDeviceSearchPoint,
+  selectIsOutsideCoverage,
+  selectLocationResult,
+} from '../store/slices/location';
+import { selectChosenNeighborhood } from '../store/slices/searchArea';
+import { selectUser } from '../store/slices/session';
+import type { RootState } from '../store/types';
 
 export interface SearchOrigin extends Coordinates {
   source: 'device' | 'chosen' | 'home';
@@ -11,10 +19,25 @@ export interface SearchOrigin extends Coordinates {
 
 /** Where "nearby" is measured from, or null until the device or the user tells. */
 export function useSearchOrigin(): SearchOrigin | null {
-  const position = useAppSelector(selectDevicePosition);
-  const neighborhood = useAppSelector(selectDeviceNeighborhood);
-  return useMemo(
-    () => position && { lat: position.lat, lng: position.lng, source: 'device', neighborhood },
-    [position, neighborhood],
-  );
+  return useAppSelector(selectSearchOrigin, shallowEqual);
+}
+
+function selectSearchOrigin(state: RootState): SearchOrigin | null {
+  const chosenNeighborhood = selectChosenNeighborhood(state);
+  if (chosenNeighborhood) {
+    return createCenterOrigin(chosenNeighborhood, 'chosen');
+  }
+  const searchPoint = selectDeviceSearchPoint(state);
+  if (searchPoint && !selectIsOutsideCoverage(state)) {
+    return { ...searchPoint, source: 'device', neighborhood: selectDeviceNeighborhood(state) };
+  }
+  const homeNeighborhood = selectUser(state)?.homeNeighborhood;
+  const hasAttemptFinished = selectLocationResult(state) !== null;
+  return homeNeighborhood && hasAttemptFinished && !selectIsOutsideCoverage(state)
+    ? createCenterOrigin(homeNeighborhood, 'home')
+    : null;
+}
+
+function createCenterOrigin(neighborhood: Neighborhood, source: 'chosen' | 'home'): SearchOrigin {
+  return { lat: neighborhood.centerLat, lng: neighborhood.centerLng, source, neighborhood };
 }

@@ -1,1 +1,51 @@
-export const explore = {};
+export const explore = {
+  searchPlaceholder: 'Search places, dishes, services',
+  area: {
+    device: 'Near you',
+    home: 'Near home',
+    change: '{{area}}. Change area',
+  },
+  popular: {
+    title: 'Popular with neighbors',
+    visitCount_one: '{{count}} visit this week',
+    visitCount_other: '{{count}} visits this week',
+  },
+  results: {
+    nearby: 'Nearby',
+    matches: 'Results',
+    updating: 'Updating results',
+    corrected: 'Showing results for “{{query}}”',
+    expanded: 'Including places up to {{distance}} away',
+    last: 'Last places you browsed',
+  },
+  openNow: 'Open now',
+  sort: { title: 'Sort by', distance: 'Nearest', rating: 'Top rated' },
+  empty: {
+    title: 'No places within {{distance}}',
+    message: 'Try a wider search or another category.',
+    widestMessage: 'Try other words, another category or another area.',
+    widen: 'Search a wider area',
+    changeArea: 'Choose another area',
+    clearFilters: 'Clear filters',
+  },
+  recents: {
+    searches: 'Recent searches',
+    places: 'Recently viewed',
+  },
+  saved: {
+    title: 'Saved places',
+    add: 'Save place',
+    remove: 'Remove from saved places',
+    removeNamed: 'Remove {{name}} from saved places',
+    added: 'Added to saved places',
+    removed: 'Removed from saved places',
+    confirmTitle: 'Remove from saved places?',
+    confirmMessage: 'You can save {{name}} again from its page.',
+    confirmAction: 'Remove',
+    emptyTitle: 'Nothing saved yet',
+    emptyMessage: 'Tap the bookmark on any place to keep it here, even when you’re offline.',
+    browse: 'Explore places',
+    signInTitle: 'Keep your favorite places',
+    signInMessage: 'Sign in to save places and open them even when you’re offline.',
+  },
+};
