@@ -3,6 +3,7 @@ package httpapi
 import (
 	"fmt"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/gin-contrib/cors"
@@ -36,7 +37,13 @@ func NewHandler(server *Server, pages *webpage.Handler) (http.Handler, error) {
 	if origins := server.Settings.AllowedOrigins; len(origins) > 0 {
 		router.Use(allowOrigins(origins))
 	}
-	router.NoRoute(func(c *gin.Context) { server.writeError(c, apperror.ErrNotFound) })
+	router.NoRoute(func(c *gin.Context) {
+		if strings.HasPrefix(c.GetHeader("Accept"), gin.MIMEHTML) {
+			pages.RenderNotFound(c)
+		} else {
+			server.writeError(c, apperror.ErrNotFound)
+		}
+	})
 	router.GET("/ws", server.connectSocket)
 
 	// A panic that unwinds through the gzip middleware would make it send an empty 200 response.

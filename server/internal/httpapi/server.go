@@ -5,7 +5,6 @@ package httpapi
 import (
 	"log/slog"
 
-	"dorobar.app/server/api"
 	"dorobar.app/server/internal/account"
 	"dorobar.app/server/internal/auth"
 	"dorobar.app/server/internal/block"
@@ -58,7 +57,6 @@ type Services struct {
 
 // Server implements the generated api.StrictServerInterface.
 type Server struct {
-	api.StrictServerInterface
 	Services
 	Settings config.Config
 	Clock    clock.Clock
