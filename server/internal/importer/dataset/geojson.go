@@ -61,7 +61,7 @@ func parseNeighborhood(feature *geojson.Feature) (model.Neighborhood, error) {
 	if err := validateBoundary(boundary); err != nil {
 		return model.Neighborhood{}, fmt.Errorf("geometry of %q: %w", name, err)
 	}
-	center := getCentroid(boundary)
+	center := getCenter(boundary)
 	return model.Neighborhood{
 		// Feature IDs are often row numbers, which another export assigns to other neighborhoods.
 		SourceKey: buildNaturalKey(name, center),

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/planar"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -44,6 +45,15 @@ func TestReadNeighborhoodsAcceptsEachSpellingOfTheEnglishNameKey(t *testing.T) {
 
 		assert.Equal(t, new("Vanak"), actual.NameEn, key)
 	}
+}
+
+func TestReadNeighborhoodsPutsTheCenterInsideAConcaveBoundary(t *testing.T) {
+	concave := orb.Polygon{{{51, 35}, {51.1, 35}, {51.1, 35.01}, {51.01, 35.01}, {51.01, 35.1}, {51, 35.1}, {51, 35}}}
+	text := testutil.EncodeGeoJSON(t, testutil.BuildNamedFeature("Vanak", concave))
+
+	center := getOnlyRow(t, readNeighborhoods(t, text)).Center
+
+	assert.True(t, planar.PolygonContains(concave, orb.Point{center.Lng, center.Lat}))
 }
 
 func TestReadNeighborhoodsSkipsARepeatedFeature(t *testing.T) {

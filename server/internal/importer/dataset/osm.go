@@ -119,7 +119,7 @@ func (f osmFeature) findSkipReason(boundary orb.MultiPolygon) SkipReason {
 	switch {
 	case f.geometry == nil:
 		return SkipNoGeometry
-	case boundary != nil && !planar.MultiPolygonContains(boundary, toOrbPoint(getCentroid(f.geometry))):
+	case boundary != nil && !planar.MultiPolygonContains(boundary, toOrbPoint(getCenter(f.geometry))):
 		return SkipOutsideBoundary
 	case f.getName() == "":
 		return SkipNoName

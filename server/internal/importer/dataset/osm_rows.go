@@ -22,7 +22,7 @@ func (f osmFeature) toNeighborhood() model.Neighborhood {
 		SourceKey: f.key,
 		Name:      f.getName(),
 		NameEn:    f.getEnglishName(),
-		Center:    getCentroid(f.geometry),
+		Center:    getCenter(f.geometry),
 		Boundary:  toMultiPolygon(f.geometry),
 	}
 }
@@ -33,7 +33,7 @@ func (f osmFeature) toStop() model.TransitStop {
 		Kind:      transitTable.findValue(f.tags),
 		Name:      f.getName(),
 		NameEn:    f.getEnglishName(),
-		Location:  getCentroid(f.geometry),
+		Location:  getCenter(f.geometry),
 	}
 }
 
@@ -45,7 +45,7 @@ func (f osmFeature) toPlace(countryCode string) model.Place {
 		CategoryID: categoryTable.findValue(f.tags),
 		Name:       f.getName(),
 		NameEn:     f.getEnglishName(),
-		Location:   getCentroid(f.geometry),
+		Location:   getCenter(f.geometry),
 		Address:    cmp.Or(f.getTag("addr:full"), f.formatStreetAddress(), f.getTag("address")),
 		Phone:      f.findPhone(countryCode),
 		Hours:      week,
