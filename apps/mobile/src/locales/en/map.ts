@@ -1,1 +1,47 @@
-export const map = {};
+export const map = {
+  placeCount_one: '{{total}} place here',
+  placeCount_other: '{{total}} places here',
+  placesHere: 'Places here',
+  nearest: 'Nearest',
+  recenter: 'Show my position',
+  expandList: 'Expand the list',
+  collapseList: 'Show the map',
+  tilesFailed: 'The map is offline. Showing pins only.',
+  empty: {
+    title: 'No places in this area',
+    widen: 'Search a wider area',
+    clearFilter: 'Show all categories',
+  },
+  list: {
+    title: 'Places around you',
+    notice: 'This version has no map, so places are shown as a list.',
+  },
+  field: {
+    label: 'Location',
+    hint: 'Put the pin on the entrance.',
+    hintWithoutMap: 'Stand at the entrance and use your position.',
+    pinSet: 'Pin set',
+    choose: 'Choose on map',
+    move: 'Move the pin',
+    usePosition: 'Use my position',
+    pickerHint: 'Move the map until the pin is on the entrance.',
+    confirm: 'Confirm location',
+  },
+  position: {
+    purpose: 'Dorobar uses your location to find where you are on the map.',
+    allow: 'Allow location',
+    titles: {
+      denied: 'Allow access to your location',
+      blocked: 'Location access is off',
+      approximate: 'Precise location is off',
+      servicesOff: 'Location services are off',
+      timeout: 'We couldn’t find your position',
+    },
+    messages: {
+      blocked: 'Allow location for Dorobar in Settings, then try again.',
+      approximate: 'Turn on precise location for Dorobar in Settings, then try again.',
+      servicesOff: 'Turn on your phone’s location, then try again.',
+      timeout: 'The signal is weak. Move near a window or step outside, then try again.',
+    },
+  },
+};
