@@ -1,7 +1,9 @@
 import { StackActions } from '@react-navigation/native';
 import { createContext, useCallback, useContext, type RefObject } from 'react';
+import { useStore } from 'react-redux';
 import { useAppNavigation, type RootStackParamList } from '../navigation/types';
-import { useCurrentUser } from './useCurrentUser';
+import { selectUser } from '../store/slices/session';
+import type { RootState } from '../store/types';
 
 type Action = () => void;
 
@@ -16,25 +18,29 @@ export const PendingActionContext = createContext<RefObject<Action | undefined>>
 export function useRequireSignIn(): (action?: Action) => void {
   const navigation = useAppNavigation();
   const pendingAction = useContext(PendingActionContext);
-  const user = useCurrentUser();
-  const nextRoute = user ? !user.acceptsRules && 'ProfileSetup' : 'SignIn';
+  const store = useStore<RootState>();
   return useCallback(
     action => {
-      if (nextRoute) {
-        pendingAction.current = action;
-        navigation.navigate(nextRoute);
-      } else {
+      const user = selectUser(store.getState());
+      if (user?.acceptsRules) {
         action?.();
+      } else {
+        pendingAction.current = action;
+        navigation.navigate(user ? 'ProfileSetup' : 'SignIn');
       }
     },
-    [navigation, nextRoute, pendingAction],
+    [navigation, pendingAction, store],
   );
 }
 
-/** Returns a function that closes the sign-in screens and resumes the waiting action. */
+/**
+ * Returns a function that closes the sign-in screens and resumes the waiting action. A new
+ * member gets ProfileSetup first, which calls the function again.
+ */
 export function useFinishSignIn(): () => void {
   const navigation = useAppNavigation();
   const pendingAction = useContext(PendingActionContext);
+  const requireSignIn = useRequireSignIn();
   return useCallback(() => {
     const action = pendingAction.current;
     pendingAction.current = undefined;
@@ -42,6 +48,6 @@ export function useFinishSignIn(): () => void {
       .getState()
       .routes.filter(({ name }) => SIGN_IN_ROUTES.includes(name));
     navigation.dispatch(StackActions.pop(openRoutes.length));
-    action?.();
-  }, [navigation, pendingAction]);
+    requireSignIn(action);
+  }, [navigation, pendingAction, requireSignIn]);
 }

@@ -1,10 +1,34 @@
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button } from '@dorobar/shared/components';
+import { faPeopleRoof } from '@fortawesome/free-solid-svg-icons/faPeopleRoof';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/FormScreen';
+import { FormTextField } from '../../forms/FormTextField';
+import { SignInIntro } from './SignInIntro';
+import { useEmailForm } from './useEmailForm';
 
 export function SignInScreen() {
+  const { t } = useTranslation('account');
+  const { control, submitEmail, isSubmitting } = useEmailForm();
   return (
-    <Screen>
-      <ScreenHeader title="SignIn" />
-    </Screen>
+    <FormScreen
+      leading="close"
+      footer={<Button label={t('email.submit')} isBusy={isSubmitting} onPress={submitEmail} />}
+    >
+      <SignInIntro icon={faPeopleRoof} title={t('email.title')} message={t('email.message')} />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email.label')}
+        hint={t('email.hint')}
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={() => submitEmail()}
+      />
+    </FormScreen>
   );
 }

@@ -1,10 +1,55 @@
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button, Text } from '@dorobar/shared/components';
+import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormScreen } from '../../components/FormScreen';
+import type { StackScreenProps } from '../../navigation/types';
+import { SignInIntro } from '../SignIn/SignInIntro';
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { ResendButton } from './ResendButton';
+import { useCodeVerification } from './useCodeVerification';
 
-export function SignInCodeScreen() {
+export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignInCode'>) {
+  const { email } = route.params;
+  const { t } = useTranslation(['account', 'common']);
+  const { code, errorMessage, isVerifying, changeCode, submitCode } = useCodeVerification(email);
   return (
-    <Screen>
-      <ScreenHeader title="SignInCode" />
-    </Screen>
+    <FormScreen
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          isBusy={isVerifying}
+          isDisabled={code.length < CODE_LENGTH}
+          onPress={() => submitCode(code)}
+        />
+      }
+    >
+      <SignInIntro
+        icon={faEnvelopeOpenText}
+        title={t('code.title')}
+        message={t('code.message', { email })}
+      />
+      <View style={styles.field}>
+        <CodeInput code={code} isInvalid={!!errorMessage} onChange={changeCode} />
+        {!!errorMessage && (
+          <Text role="alert" variant="secondary" color="danger">
+            {errorMessage}
+          </Text>
+        )}
+      </View>
+      <View>
+        <ResendButton email={email} onResent={() => changeCode('')} />
+        <Button
+          label={t('code.changeEmail')}
+          variant="plain"
+          isCompact
+          onPress={navigation.goBack}
+        />
+      </View>
+    </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: 8 },
+});

@@ -1,0 +1,40 @@
+import { flattenPages } from '@dorobar/shared/api';
+import { Button, EmptyState, SkeletonRows } from '@dorobar/shared/components';
+import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../../components/PagedList';
+import { useAppNavigation } from '../../../navigation/types';
+import { useListDiaryInfiniteQuery } from '../../../store/endpoints/diary';
+import { DIARY_THUMBNAIL_SIZE, DiaryRow } from './DiaryRow';
+
+export function DiaryList({ header }: { header: ReactElement }) {
+  const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
+  const query = useListDiaryInfiniteQuery();
+  const entries = flattenPages(query.currentData);
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={entry => entry.id}
+      renderItem={({ item, index }) => (
+        <DiaryRow entry={item} isFirstOfDay={entries[index - 1]?.visitedOn !== item.visitedOn} />
+      )}
+      ListHeaderComponent={header}
+      skeleton={<SkeletonRows rowCount={4} imageSize={DIARY_THUMBNAIL_SIZE} />}
+      emptyState={
+        <EmptyState
+          icon={faBookOpen}
+          title={t('diary.emptyTitle')}
+          message={t('diary.emptyMessage')}
+        >
+          <Button
+            label={t('diary.explore')}
+            variant="secondary"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}
