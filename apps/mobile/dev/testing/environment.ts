@@ -33,6 +33,7 @@ export function createTestEnvironment({
   api.respond('get', '/places', { ...buildPage([]), radiusMeters: 10_000 });
   api.respond('get', '/popular-places', buildPage([]));
   api.respond('get', '/me', user ?? new FakeFailure(0));
+  api.respond('get', '/me/saved-places', buildPage([]));
   api.respond('get', '/me/unread', { messageCount: 0 });
 
   if (user) {

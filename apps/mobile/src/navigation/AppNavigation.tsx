@@ -11,6 +11,7 @@ import { useConnectivitySync } from '../hooks/useConnectivitySync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useLocationTracking } from '../hooks/useLocationTracking';
 import { PendingActionContext } from '../hooks/useRequireSignIn';
+import { useSavedPlacesSync } from '../hooks/useSavedPlacesSync';
 import { useServices } from '../services';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -51,6 +52,7 @@ function BackgroundTasks() {
   useAccountSync();
   useLocationTracking();
   useLiveUpdates();
+  useSavedPlacesSync();
   return null;
 }
 

@@ -4,6 +4,7 @@ import { queueSlice } from './queue/queueSlice';
 import { transferSlice } from './queue/transferSlice';
 import { businessDraftsSlice } from './slices/businessDrafts';
 import { connectivitySlice } from './slices/connectivity';
+import { conversationsSlice } from './slices/conversations';
 import { locationSlice } from './slices/location';
 import { messageDraftsSlice } from './slices/messageDrafts';
 import { preferencesSlice } from './slices/preferences';
@@ -29,6 +30,7 @@ export const persistedKeys = persistedSlices.map(slice => slice.reducerPath);
 export const rootReducer = combineSlices(
   api,
   connectivitySlice,
+  conversationsSlice,
   credentialsSlice,
   locationSlice,
   toastSlice,
