@@ -1,4 +1,6 @@
 import { format as formatJalali } from 'date-fns-jalali/format';
+import { enUS as jalaliEnUS } from 'date-fns-jalali/locale/en-US';
+import { faIR as jalaliFaIR } from 'date-fns-jalali/locale/fa-IR';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format as formatGregorian } from 'date-fns/format';
@@ -7,7 +9,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { faIR } from 'date-fns/locale/fa-IR';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-import type { Language } from '../api';
+import type { Calendar, Language } from '../api';
 import { localizeDigits } from './text';
 
 const MAX_RELATIVE_DAYS = 30;
@@ -38,6 +40,14 @@ export function createDateFormatters(language: Language, t: TFunction) {
     return applyPattern(date, 'EEEE') + t('listSeparator') + formatDate(isoDate);
   }
 
+  /** The name of the month in calendar, whichever calendar the language uses. */
+  function formatMonthName(isoDate: string, calendar: Calendar) {
+    const date = parseISO(isoDate);
+    return calendar === 'persian'
+      ? formatJalali(date, 'LLLL', { locale: language === 'fa' ? jalaliFaIR : jalaliEnUS })
+      : formatGregorian(date, 'LLLL', { locale: language === 'fa' ? faIR : enUS });
+  }
+
   function formatTime(isoDateTime: string) {
     return applyPattern(parseISO(isoDateTime), 'HH:mm');
   }
@@ -59,5 +69,5 @@ export function createDateFormatters(language: Language, t: TFunction) {
     );
   }
 
-  return { formatDate, formatDay, formatTime, formatRelativeTime };
+  return { formatDate, formatDay, formatMonthName, formatTime, formatRelativeTime };
 }

@@ -3,6 +3,8 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 export const sessionRestored = createAction<string | null>('session/restored');
 export const sessionStarted = createAction<Session>('session/started');
+/** Withholds the token, which closes the socket and pauses the queue, until sessionRestored. */
+export const sessionPaused = createAction('session/paused');
 export const sessionEnded = createAction('session/ended');
 /** Every slice deletes what it holds for this user ID. */
 export const accountDeleted = createAction<string>('session/accountDeleted');
@@ -36,6 +38,7 @@ export const credentialsSlice = createSlice({
     builder
       .addCase(sessionRestored, (_state, { payload: token }) => ({ token }))
       .addCase(sessionStarted, (_state, { payload }) => ({ token: payload.token }))
+      .addCase(sessionPaused, () => ({ token: null }))
       .addCase(sessionEnded, () => ({ token: null })),
   selectors: { selectToken: state => state.token },
 });
