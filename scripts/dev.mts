@@ -12,6 +12,8 @@ const serverBinary = path.resolve(
   process.platform === 'win32' ? 'dev.exe' : 'dev',
 );
 const dataDirectory = process.env.DEV_DATA_DIR && path.resolve(process.env.DEV_DATA_DIR);
+// This computer's network address, for an iPhone. See docs/phone-builds.md.
+const lanHost = process.env.DEV_LAN_HOST;
 
 function buildServer() {
   console.log('Compiling the server. The first build takes a few minutes.');
@@ -52,7 +54,11 @@ concurrently(
       cwd: 'server',
       env: { DEV_DATA_DIR: dataDirectory },
     },
-    { name: 'metro', command: `npm start --silent -- --port ${ports.metro}`, cwd: 'apps/mobile' },
+    {
+      name: 'metro',
+      command: `npm start --silent -- --port ${ports.metro}${lanHost ? ' --host 0.0.0.0' : ''}`,
+      cwd: 'apps/mobile',
+    },
     { name: 'preview', command: 'npm run --silent preview -- --logLevel warn', cwd: 'apps/mobile' },
     { name: 'console', command: 'npm run --silent dev -- --logLevel warn', cwd: 'apps/console' },
   ],

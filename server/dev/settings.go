@@ -33,7 +33,8 @@ const (
 const rateLimit = "100000"
 
 // loadSettings lets the environment override the defaults, but not the settings that keep
-// the server, its mail and its media on this machine.
+// the server, its mail and its media on this machine. Only DEV_LAN_HOST opens the server
+// to the network, for an iPhone, which cannot forward a port over USB.
 func loadSettings(target devDatabase, smtpPort int) (config.Config, error) {
 	portOffset, err := strconv.Atoi(cmp.Or(os.Getenv("PORT_OFFSET"), "0"))
 	if err != nil {
@@ -43,8 +44,12 @@ func loadSettings(target devDatabase, smtpPort int) (config.Config, error) {
 	if err != nil {
 		return config.Config{}, err
 	}
+	publicHost, listenHost := "localhost", "127.0.0.1"
+	if lanHost := os.Getenv("DEV_LAN_HOST"); lanHost != "" {
+		publicHost, listenHost = lanHost, "0.0.0.0"
+	}
 	environment := map[string]string{
-		"PUBLIC_URL":                    fmt.Sprintf("http://localhost:%d", serverPort+portOffset),
+		"PUBLIC_URL":                    fmt.Sprintf("http://%s:%d", publicHost, serverPort+portOffset),
 		"LOG_LEVEL":                     "warn",
 		"RATE_WRITES_PER_MINUTE":        rateLimit,
 		"RATE_UPLOADS_PER_HOUR":         rateLimit,
@@ -56,7 +61,7 @@ func loadSettings(target devDatabase, smtpPort int) (config.Config, error) {
 		"DATABASE_URL":      target.url,
 		"REDIS_URL":         localdb.GetRedisURL(),
 		"REDIS_KEY_PREFIX":  target.redisKeyPrefix,
-		"HTTP_ADDR":         fmt.Sprintf("127.0.0.1:%d", serverPort+portOffset),
+		"HTTP_ADDR":         fmt.Sprintf("%s:%d", listenHost, serverPort+portOffset),
 		"ALLOWED_ORIGINS":   formatOrigins(previewPort+portOffset, consolePort+portOffset),
 		"JWT_SECRET":        jwtSecret,
 		"MEDIA_STORAGE_URL": mediaURL.String(),
