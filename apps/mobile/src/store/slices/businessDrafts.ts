@@ -1,7 +1,45 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DetailsValues } from '../../components/business/detailsSchema';
+import type { DayDraft } from '../../components/business/hours/hoursDraft';
+import { accountDeleted } from './session';
 
+export interface RegistrationValues extends DetailsValues {
+  hours: DayDraft[];
+  photoFileName: string | null;
+}
+
+export interface BusinessDraft {
+  /** The namespace of the draft's idempotency keys, which therefore survive a restart. */
+  id: string;
+  values: RegistrationValues;
+}
+
+/** The unsubmitted registration of each user ID. */
 export const businessDraftsSlice = createSlice({
   name: 'businessDrafts',
-  initialState: {},
-  reducers: {},
+  initialState: {} as Record<string, BusinessDraft>,
+  reducers: {
+    businessDraftSaved(
+      drafts,
+      { payload }: PayloadAction<{ userId: string; draft: BusinessDraft }>,
+    ) {
+      drafts[payload.userId] = payload.draft;
+    },
+    businessDraftDeleted: deleteDraft,
+  },
+  extraReducers: builder => builder.addCase(accountDeleted, deleteDraft),
+  selectors: {
+    selectBusinessDraft: (drafts, userId: string | undefined) =>
+      userId ? drafts[userId] : undefined,
+  },
 });
+
+function deleteDraft(
+  drafts: Record<string, BusinessDraft>,
+  { payload: userId }: PayloadAction<string>,
+) {
+  delete drafts[userId];
+}
+
+export const { businessDraftDeleted, businessDraftSaved } = businessDraftsSlice.actions;
+export const { selectBusinessDraft } = businessDraftsSlice.selectors;

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
+import { createDetailsSchema } from '../../components/business/detailsSchema';
+import { createHoursDraft, createHoursSchema } from '../../components/business/hours/hoursDraft';
+import { useServices } from '../../services';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  businessDraftDeleted,
+  businessDraftSaved,
+  selectBusinessDraft,
+  type BusinessDraft,
+  type RegistrationValues,
+} from '../../store/slices/businessDrafts';
+import type { RootState } from '../../store/types';
+
+function createBlankDraft(): BusinessDraft {
+  return {
+    id: generateUuid(),
+    values: {
+      name: '',
+      nameEn: '',
+      categoryId: null,
+      location: null,
+      address: '',
+      phone: '',
+      hours: createHoursDraft([]),
+      photoFileName: null,
+    },
+  };
+}
+
+function createRegistrationSchema(t: TFunction<['common', 'business']>) {
+  return createDetailsSchema(t).extend({
+    hours: createHoursSchema(t),
+    photoFileName: z.string().nullable(),
+  });
+}
+
+export type ValidRegistration = z.output<ReturnType<typeof createRegistrationSchema>>;
+
+/** Returns the registration form, restored from the user's draft and stored on every change. */
+export function useRegistrationDraft(userId: string) {
+  const { t } = useTranslation(['common', 'business']);
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const { photos } = useServices();
+  const [restoredDraft] = useState(() => selectBusinessDraft(store.getState(), userId));
+  const [{ id, values: defaultValues }, setInitialDraft] = useState(
+    () => restoredDraft ?? createBlankDraft(),
+  );
+  const form = useForm<RegistrationValues, unknown, ValidRegistration>({
+    defaultValues,
+    resolver: zodResolver(createRegistrationSchema(t)),
+  });
+  const { subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        // The store freezes what it holds, and the form mutates values.
+        callback: ({ values }) =>
+          dispatch(businessDraftSaved({ userId, draft: { id, values: { ...values } } })),
+      }),
+    [dispatch, id, subscribe, userId],
+  );
+
+  function discardDraft() {
+    const photoFileName = form.getValues('photoFileName');
+    if (photoFileName) {
+      void photos.deletePhoto(photoFileName);
+    }
+    const blankDraft = createBlankDraft();
+    setInitialDraft(blankDraft);
+    form.reset(blankDraft.values);
+    dispatch(businessDraftDeleted(userId));
+  }
+
+  return { form, draftId: id, isRestored: id === restoredDraft?.id, discardDraft };
+}
