@@ -1,1 +1,2 @@
+export * from './hoursDraft';
 export * from './openState';

@@ -1,0 +1,4 @@
+export * from './FormTextField';
+export * from './serverErrors';
+export * from './textSchema';
+export * from './useDebouncedSearchText';
