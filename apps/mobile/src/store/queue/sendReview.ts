@@ -1,12 +1,16 @@
 import type { NewReviewInput, Review, ReviewInput } from '@dorobar/shared/api';
 import { api, contributionTags } from '../api';
+import { cacheEditedReview, cacheNewReview } from '../reviewCache';
+import { REVIEW_POINTS } from '../reviewRules';
+import { selectUserId } from '../slices/session';
+import { toastShown } from '../slices/toast';
 import type { AppThunk } from '../types';
 import { itemRemoved } from './queueSlice';
 import { createQueueItem } from './queueThunks';
 import type { QueueItem, ReviewWrite } from './types';
 
 export function sendReview({ id, userId, write }: QueueItem<ReviewWrite>): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { httpClient }) => {
+  return async (dispatch, getState, { httpClient }) => {
     const placeId = write.place.id;
     const input: ReviewInput = { rating: write.rating, text: write.text };
     const options = { headers: { 'Idempotency-Key': id } };
@@ -17,11 +21,32 @@ export function sendReview({ id, userId, write }: QueueItem<ReviewWrite>): AppTh
           { ...input, placeId } satisfies NewReviewInput,
           options,
         );
+    // A list that was requested before the write would overwrite the review in the cache.
+    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
 
-    const followUps = write.photoFileNames.map(fileName =>
+    // Photos can be removed from the item during the request.
+    const currentWrite = getState().queue.find(item => item.id === id)?.write;
+    const fileNames = currentWrite?.kind === 'review' ? currentWrite.photoFileNames : [];
+    const followUps = fileNames.map(fileName =>
       createQueueItem(userId, { kind: 'photo', placeId, reviewId: review.id, fileName }),
     );
+    if (selectUserId(getState()) === userId) {
+      dispatch(showStoredReview(write, review));
+    }
     dispatch(itemRemoved({ id, followUps }));
     dispatch(api.util.invalidateTags([...contributionTags]));
+  };
+}
+
+function showStoredReview({ reviewId, place }: ReviewWrite, review: Review): AppThunk {
+  return (dispatch, _getState, { i18n }) => {
+    if (reviewId) {
+      dispatch(cacheEditedReview(review));
+      dispatch(toastShown({ kind: 'success', message: i18n.t('reviews:queue.updated') }));
+    } else {
+      const message = i18n.t('reviews:queue.posted');
+      dispatch(cacheNewReview({ ...review, place }));
+      dispatch(toastShown({ kind: 'success', message, awardedPoints: REVIEW_POINTS }));
+    }
   };
 }
