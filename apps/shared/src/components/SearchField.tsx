@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 10,
     paddingStart: 14,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.elevatedSurface,
   },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 2 },
   clearButton: {
