@@ -1,0 +1,7 @@
+flows:
+  - '*'
+executionOrder:
+  continueOnFailure: false
+  flowsOrder:
+    - launch
+    - search
