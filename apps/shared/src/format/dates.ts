@@ -1,6 +1,5 @@
 import { format as formatJalali } from 'date-fns-jalali/format';
-import { enUS as jalaliEnUS } from 'date-fns-jalali/locale/en-US';
-import { faIR as jalaliFaIR } from 'date-fns-jalali/locale/fa-IR';
+import { getMonth as getJalaliMonth } from 'date-fns-jalali/getMonth';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format as formatGregorian } from 'date-fns/format';
@@ -43,9 +42,9 @@ export function createDateFormatters(language: Language, t: TFunction) {
   /** The name of the month in calendar, whichever calendar the language uses. */
   function formatMonthName(isoDate: string, calendar: Calendar) {
     const date = parseISO(isoDate);
-    return calendar === 'persian'
-      ? formatJalali(date, 'LLLL', { locale: language === 'fa' ? jalaliFaIR : jalaliEnUS })
-      : formatGregorian(date, 'LLLL', { locale: language === 'fa' ? faIR : enUS });
+    const monthIndex = calendar === 'persian' ? getJalaliMonth(date) : date.getMonth();
+    // The library locales misspell several months, such as Dey as "Day".
+    return t(`monthNames.${calendar}`, { returnObjects: true })[monthIndex];
   }
 
   function formatTime(isoDateTime: string) {
