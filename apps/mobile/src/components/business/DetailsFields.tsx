@@ -1,12 +1,12 @@
 import type { CategoryId } from '@dorobar/shared/api';
 import { Chip } from '@dorobar/shared/components';
+import { FormTextField } from '@dorobar/shared/forms';
 import { categoryAppearances, categoryIds } from '@dorobar/shared/theme';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FormTextField } from '../../forms/FormTextField';
 import { LocationField } from '../LocationField';
+import { ChipGroup } from './ChipGroup';
 import type { DetailsValues } from './detailsSchema';
 import { FieldErrorText } from './FieldErrorText';
 import { FormSection } from './FormSection';
@@ -85,7 +85,7 @@ function CategoryField() {
 
   return (
     <FormSection title={t('fields.category')}>
-      <View role="radiogroup" aria-label={t('fields.category')} style={styles.chips}>
+      <ChipGroup label={t('fields.category')}>
         {categoryIds.map(id => (
           <Chip
             key={id}
@@ -96,12 +96,8 @@ function CategoryField() {
             onPress={() => field.onChange(id)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <FieldErrorText message={fieldState.error?.message} />
     </FormSection>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});

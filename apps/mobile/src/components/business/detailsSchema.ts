@@ -1,8 +1,8 @@
 import { inputLimits, type CategoryId, type PlaceDetail } from '@dorobar/shared/api';
+import { createTextSchema } from '@dorobar/shared/forms';
 import { categoryIds } from '@dorobar/shared/theme';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { createTextSchema } from '../../forms/textSchema';
 import type { Coordinates } from '../../services/location';
 
 export interface DetailsValues {

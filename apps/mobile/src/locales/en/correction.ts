@@ -1,1 +1,26 @@
-export const correction = {};
+export const correction = {
+  title: 'Suggest a correction',
+  question: 'What needs correcting?',
+  hint: 'A moderator checks every suggestion before it appears.',
+  kinds: {
+    hours: 'Hours',
+    phone: 'Phone number',
+    name: 'Name',
+    location: 'Map pin',
+    closed: 'Permanently closed',
+  },
+  descriptions: {
+    hours: 'They’re missing or have changed',
+    phone: 'It’s missing or doesn’t work',
+    name: 'It’s misspelled or has changed',
+    location: 'It’s in the wrong spot',
+    closed: 'This place is no longer there',
+  },
+  closedMessage: 'If a moderator confirms it, this place is removed from search and the map.',
+  note: 'Note for the moderator (optional)',
+  notePlaceholder: 'For example: I saw it on the door today',
+  unchanged: 'That’s what we already have. Change it first.',
+  hoursRequired: 'Enter the opening hours first.',
+  submit: 'Send suggestion',
+  sent: 'Thank you! We’ll tell you once it’s checked.',
+};

@@ -1,10 +1,56 @@
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import type { PlaceDetail } from '@dorobar/shared/api';
+import { Button } from '@dorobar/shared/components';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DetailsFields } from '../../components/business/DetailsFields';
+import { createDetailsSchema, getDetailsValues } from '../../components/business/detailsSchema';
+import { OwnerGate } from '../../components/business/PlaceGate';
+import { ModerationNotice } from '../../components/business/StatusNotice';
+import { useListingUpdate } from '../../components/business/useListingUpdate';
+import { FormScreen } from '../../components/FormScreen';
+import type { StackScreenProps } from '../../navigation/types';
 
-export function BusinessDetailsScreen() {
+export function BusinessDetailsScreen({ route }: StackScreenProps<'BusinessDetails'>) {
+  const { t } = useTranslation('manage');
+
   return (
-    <Screen>
-      <ScreenHeader title="BusinessDetails" />
-    </Screen>
+    <OwnerGate placeId={route.params.placeId} title={t('details.title')}>
+      {place => <DetailsForm place={place} />}
+    </OwnerGate>
+  );
+}
+
+function DetailsForm({ place }: { place: PlaceDetail }) {
+  const { t } = useTranslation(['common', 'business', 'manage']);
+  const form = useForm({
+    defaultValues: getDetailsValues(place),
+    resolver: zodResolver(createDetailsSchema(t)),
+  });
+  const { saveChanges, saveLabel } = useListingUpdate(place, form);
+
+  const submitForm = form.handleSubmit(({ location, phone, ...fields }) =>
+    // formattedPhone has no country code, so an unchanged number is sent as it is stored.
+    saveChanges({
+      ...fields,
+      ...location,
+      phone: phone === place.formattedPhone ? place.phone : phone,
+    }),
+  );
+
+  return (
+    <FormScreen
+      title={t('manage:details.title')}
+      footer={
+        <Button label={saveLabel} isBusy={form.formState.isSubmitting} onPress={submitForm} />
+      }
+    >
+      {place.status === 'rejected' && (
+        <ModerationNotice message={t('business:status.rejected')} reason={place.statusReason} />
+      )}
+      <FormProvider {...form}>
+        <DetailsFields />
+      </FormProvider>
+    </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { createHoursDraft, createHoursSchema } from '@dorobar/shared/hours';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
@@ -7,7 +8,6 @@ import { useStore } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { createDetailsSchema } from '../../components/business/detailsSchema';
-import { createHoursDraft, createHoursSchema } from '../../components/business/hours/hoursDraft';
 import { useServices } from '../../services';
 import { useAppDispatch } from '../../store/hooks';
 import {
@@ -37,7 +37,7 @@ function createBlankDraft(): BusinessDraft {
 
 function createRegistrationSchema(t: TFunction<['common', 'business']>) {
   return createDetailsSchema(t).extend({
-    hours: createHoursSchema(t),
+    hours: createHoursSchema(t('business:hours.errors.incomplete')),
     photoFileName: z.string().nullable(),
   });
 }

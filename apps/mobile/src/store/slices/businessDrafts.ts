@@ -1,6 +1,6 @@
+import type { DayDraft } from '@dorobar/shared/hours';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DetailsValues } from '../../components/business/detailsSchema';
-import type { DayDraft } from '../../components/business/hours/hoursDraft';
 import { accountDeleted } from './session';
 
 export interface RegistrationValues extends DetailsValues {

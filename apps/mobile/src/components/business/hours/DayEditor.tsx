@@ -1,9 +1,4 @@
 import { Button, Chip, IconButton } from '@dorobar/shared/components';
-import { faCircleMinus } from '@fortawesome/free-solid-svg-icons/faCircleMinus';
-import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   blankInterval,
   DAY_MODES,
@@ -12,7 +7,13 @@ import {
   MAX_INTERVALS_PER_DAY,
   type DayDraft,
   type IntervalDraft,
-} from './hoursDraft';
+} from '@dorobar/shared/hours';
+import { faCircleMinus } from '@fortawesome/free-solid-svg-icons/faCircleMinus';
+import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../ChipGroup';
 import { TimeField } from './TimeField';
 
 interface DayEditorProps {
@@ -35,7 +36,7 @@ export function DayEditor({ day, onChange, onCopyToAllDays }: DayEditorProps) {
 
   return (
     <View style={styles.editor}>
-      <View role="radiogroup" style={styles.chips}>
+      <ChipGroup label={t('hours.title')}>
         {DAY_MODES.map(mode => (
           <Chip
             key={mode}
@@ -44,7 +45,7 @@ export function DayEditor({ day, onChange, onCopyToAllDays }: DayEditorProps) {
             onPress={() => onChange({ ...day, mode })}
           />
         ))}
-      </View>
+      </ChipGroup>
       {hasIntervals &&
         intervals.map((interval, index) => (
           <View key={index} style={styles.interval}>
@@ -100,7 +101,6 @@ export function DayEditor({ day, onChange, onCopyToAllDays }: DayEditorProps) {
 
 const styles = StyleSheet.create({
   editor: { gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   interval: { flexDirection: 'row', alignItems: 'flex-end' },
   times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 8 },
   remove: { marginEnd: -12, marginBottom: 2 },

@@ -1,12 +1,12 @@
 import { Icon, Text, Touchable } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import { findDayError, toOpeningHours, type DayDraft } from '@dorobar/shared/hours';
 import { CONTROL_HEIGHT } from '@dorobar/shared/theme';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldErrorText } from '../FieldErrorText';
-import { findDayError, toOpeningHours, type DayDraft } from './hoursDraft';
 
 interface DayRowProps {
   day: DayDraft;

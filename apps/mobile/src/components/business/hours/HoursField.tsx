@@ -1,4 +1,5 @@
 import { Card, Divider } from '@dorobar/shared/components';
+import { isWeekUnset, type DayDraft } from '@dorobar/shared/hours';
 import { Fragment, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { FieldErrorText } from '../FieldErrorText';
 import { DayEditor } from './DayEditor';
 import { DayRow } from './DayRow';
-import { isWeekUnset, type DayDraft } from './hoursDraft';
 
 /** Edits the `hours` value of the enclosing FormProvider, one expanded weekday at a time. */
 export function HoursField() {

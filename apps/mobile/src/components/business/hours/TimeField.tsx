@@ -1,11 +1,11 @@
 import { Icon, Text, TextInput, Touchable } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import { parseTimeInput } from '@dorobar/shared/hours';
 import { CONTROL_HEIGHT, createThemedStyles, MIN_TOUCH_SIZE, radii } from '@dorobar/shared/theme';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { parseTimeInput } from './hoursDraft';
 import { TimePickerSheet } from './TimePickerSheet';
 
 /** The width that fits "00:00" at the default text size. */
