@@ -74,3 +74,9 @@ export function selectListedReview(state: RootState, reviewId: string): Review |
     .map(argument => reviewsApi.endpoints.listPlaceReviews.select(argument)(state).data)
     .flatMap(data => findReview(data, reviewId) ?? [])[0];
 }
+
+/** The member's review of a place, when My reviews has loaded it. */
+export function selectOwnListedReview(state: RootState, placeId: string) {
+  const { data } = reviewsApi.endpoints.listOwnReviews.select()(state);
+  return flattenPages(data).find(review => review.placeId === placeId);
+}

@@ -2,15 +2,17 @@ import type { Review } from '@dorobar/shared/api';
 import { reviewsApi } from './endpoints/reviews';
 import { itemRemoved } from './queue/queueSlice';
 import { discardItem, enqueueWrite } from './queue/queueThunks';
-import { selectQueuedReview } from './queue/reviewSelectors';
+import { selectQueuedReview, selectUnsentFileNames } from './queue/reviewSelectors';
 import { selectQueuedPhotos, selectQueuedReviews } from './queue/selectors';
 import type { ReviewWrite } from './queue/types';
+import { selectIsOnline } from './slices/connectivity';
 import {
   draftPhotoRemoved,
   draftRemoved,
   selectReviewDraft,
   type ReviewDraftKey,
 } from './slices/reviewDrafts';
+import { toastShown } from './slices/toast';
 import type { AppThunk } from './types';
 
 /**
@@ -21,17 +23,17 @@ export function submitReview(
   draftKey: ReviewDraftKey,
   write: Omit<ReviewWrite, 'kind' | 'photoFileNames'>,
 ): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { i18n }) => {
     const queuedReview = selectQueuedReview(getState(), draftKey.placeId);
-    const photoFileNames = [
-      ...(queuedReview?.write.photoFileNames ?? []),
-      ...(selectReviewDraft(getState(), draftKey)?.photoFileNames ?? []),
-    ];
+    const photoFileNames = selectUnsentFileNames(getState(), draftKey);
     if (queuedReview) {
       dispatch(itemRemoved({ id: queuedReview.id }));
     }
     dispatch(enqueueWrite({ ...write, kind: 'review', photoFileNames }));
     dispatch(draftRemoved(draftKey));
+    if (!selectIsOnline(getState())) {
+      dispatch(toastShown({ kind: 'info', message: i18n.t('reviews:queue.queuedToast') }));
+    }
   };
 }
 

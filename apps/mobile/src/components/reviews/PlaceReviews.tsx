@@ -1,6 +1,5 @@
 import { flattenPages, type PlaceDetail } from '@dorobar/shared/api';
 import {
-  Banner,
   Button,
   Chip,
   ChipStrip,
@@ -8,10 +7,8 @@ import {
   EmptyState,
   ErrorState,
 } from '@dorobar/shared/components';
-import { useErrorMessage } from '@dorobar/shared/i18n';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { faFilter } from '@fortawesome/free-solid-svg-icons/faFilter';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +20,7 @@ import type { PagedQuery } from '../PagedList';
 import { NoReviews } from './NoReviews';
 import { QueuedReviewRow } from './QueuedReviewRow';
 import { RatingOverview } from './RatingOverview';
+import { RetryBanner } from './RetryBanner';
 import { ReviewAuthor } from './ReviewAuthor';
 import { ReviewRow } from './ReviewRow';
 import { ReviewsSkeleton } from './ReviewsSkeleton';
@@ -110,17 +108,9 @@ export function PlaceReviews({ place }: PlaceReviewsProps) {
 
 function ShowMoreFooter({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const fetchReviews = query.hasNextPage ? query.fetchNextPage : query.refetch;
   if (query.error && !query.isFetching) {
-    return (
-      <Banner
-        icon={faTriangleExclamation}
-        message={getErrorMessage(query.error)}
-        action={{ label: t('actions.retry'), onPress: fetchReviews }}
-        style={styles.control}
-      />
-    );
+    return <RetryBanner error={query.error} onRetry={fetchReviews} />;
   }
   return (
     query.hasNextPage && (

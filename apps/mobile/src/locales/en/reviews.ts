@@ -43,6 +43,8 @@ export const reviews = {
     },
   },
   removed: {
+    badge: 'Removed by a moderator',
+    rules: 'Read the community rules',
     title: 'A moderator removed your review',
     reason: 'Reason: {{reason}}',
     message: 'Only you can see it. It can’t be edited or posted again.',

@@ -50,6 +50,8 @@ export const reviews: typeof english = {
     },
   },
   removed: {
+    badge: 'ناظر حذف کرده',
+    rules: 'خواندن قوانین دوروبر',
     title: 'ناظر نظر شما را حذف کرده است',
     reason: 'دلیل: {{reason}}',
     message: 'فقط خودتان آن را می‌بینید و نمی‌شود ویرایشش کرد یا دوباره فرستاد.',

@@ -1,10 +1,29 @@
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { ErrorState } from '@dorobar/shared/components';
+import { useTranslation } from 'react-i18next';
+import { FormFallback } from '../../components/reviews/FormFallback';
+import { ReviewsSkeleton } from '../../components/reviews/ReviewsSkeleton';
+import type { StackScreenProps } from '../../navigation/types';
+import { useGetReviewQuery } from '../../store/endpoints/reviews';
+import { useAppSelector } from '../../store/hooks';
+import { selectListedReview } from '../../store/reviewCache';
+import { ReplyForm } from './ReplyForm';
 
-export function ReplyScreen() {
+export function ReplyScreen({ route }: StackScreenProps<'Reply'>) {
+  const { t } = useTranslation('reviews');
+  const { reviewId } = route.params;
+  const query = useGetReviewQuery(reviewId);
+  const listedReview = useAppSelector(state => selectListedReview(state, reviewId));
+  const review = query.currentData ?? listedReview;
+  if (review) {
+    return <ReplyForm review={review} />;
+  }
   return (
-    <Screen>
-      <ScreenHeader title="Reply" />
-    </Screen>
+    <FormFallback title={t('reply.write')}>
+      {query.isError ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <ReviewsSkeleton rowCount={1} />
+      )}
+    </FormFallback>
   );
 }
