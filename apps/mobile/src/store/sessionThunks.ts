@@ -1,6 +1,15 @@
-import type { Session } from '@dorobar/shared/api';
+import { toApiError, type Session } from '@dorobar/shared/api';
 import { api, tagTypes } from './api';
-import { selectUser, sessionEnded, sessionRestored, sessionStarted } from './slices/session';
+import { discardItem } from './queue/queueThunks';
+import { selectOwnItems } from './queue/selectors';
+import {
+  accountDeleted,
+  selectUser,
+  sessionEnded,
+  sessionPaused,
+  sessionRestored,
+  sessionStarted,
+} from './slices/session';
 import type { AppThunk } from './types';
 
 /** Needs no network, so a member stays signed in on an offline start. */
@@ -32,5 +41,35 @@ export function endSession(): AppThunk<Promise<void>> {
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
     await Promise.all(deletions);
+  };
+}
+
+/**
+ * Does not wait for the server, so it works offline, and the socket is closed before the server
+ * reports the revoked session on it.
+ */
+export function signOut(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { httpClient }) => {
+    httpClient.post('/auth/signout').catch(() => undefined);
+    return dispatch(endSession());
+  };
+}
+
+/** Deletes the account and its data on this device. Rejects with an ApiError and keeps both on failure. */
+export function deleteAccount(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { httpClient, services }) => {
+    const deletion = httpClient.delete('/me');
+    // The server revokes the session before it responds, which would read as an expired session.
+    dispatch(sessionPaused());
+    try {
+      await deletion;
+    } catch (error) {
+      // The keychain has no token if the member signed out in the meantime.
+      dispatch(sessionRestored(await services.tokenStorage.readToken()));
+      throw toApiError(error);
+    }
+    selectOwnItems(getState()).forEach(item => dispatch(discardItem(item)));
+    dispatch(accountDeleted(userId));
+    await dispatch(endSession());
   };
 }

@@ -34,7 +34,7 @@ export const account = {
   },
   switches: {
     sharesCheckIns: {
-      label: 'Share my check-ins',
+      label: 'Share new check-ins',
       hint: 'The feed shows the place and the day, never the time. Clinics and pharmacies stay private.',
     },
     emailsUnreadMessages: {
@@ -63,7 +63,6 @@ export const account = {
   diary: {
     emptyTitle: 'Check in to start your diary.',
     emptyMessage: 'When you’re at a place, open its page and tap Check in.',
-    explore: 'Find places nearby',
     review: 'Review',
     shared: 'Shared in the feed',
     hide: 'Hide',

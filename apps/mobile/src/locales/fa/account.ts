@@ -36,7 +36,7 @@ export const account: typeof english = {
   },
   switches: {
     sharesCheckIns: {
-      label: 'نمایش اعلام حضورهایم',
+      label: 'اعلام حضورهای جدید عمومی باشد',
       hint: 'در تازه‌های محله فقط مکان و روز می‌آید، نه ساعت. درمانگاه و داروخانه همیشه خصوصی می‌ماند.',
     },
     emailsUnreadMessages: {
@@ -68,7 +68,6 @@ export const account: typeof english = {
   diary: {
     emptyTitle: 'با اعلام حضور، دفترچه‌تان را شروع کنید.',
     emptyMessage: 'هر جا رفتید، صفحه‌اش را باز کنید و «اعلام حضور» را بزنید.',
-    explore: 'دیدن جاهای نزدیک',
     review: 'ثبت نظر',
     shared: 'در تازه‌های محله دیده می‌شود',
     hide: 'پنهان کردن',

@@ -1,16 +1,15 @@
 import { flattenPages } from '@dorobar/shared/api';
-import { Button, EmptyState, SkeletonRows } from '@dorobar/shared/components';
+import { EmptyState, SkeletonRows } from '@dorobar/shared/components';
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExploreButton } from '../../../components/ExploreButton';
 import { PagedList } from '../../../components/PagedList';
-import { useAppNavigation } from '../../../navigation/types';
 import { useListDiaryInfiniteQuery } from '../../../store/endpoints/diary';
 import { DIARY_THUMBNAIL_SIZE, DiaryRow } from './DiaryRow';
 
 export function DiaryList({ header }: { header: ReactElement }) {
   const { t } = useTranslation('account');
-  const navigation = useAppNavigation();
   const query = useListDiaryInfiniteQuery();
   const entries = flattenPages(query.currentData);
   return (
@@ -28,11 +27,7 @@ export function DiaryList({ header }: { header: ReactElement }) {
           title={t('diary.emptyTitle')}
           message={t('diary.emptyMessage')}
         >
-          <Button
-            label={t('diary.explore')}
-            variant="secondary"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
-          />
+          <ExploreButton />
         </EmptyState>
       }
     />
