@@ -1,8 +1,12 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, mergeConfig, type Plugin } from 'vite';
+import { createReadStream } from 'node:fs';
+import { resolve } from 'node:path';
+import { defineConfig, mergeConfig, type Connect, type Plugin } from 'vite';
 import { ports } from '../../../../scripts/ports.mts';
 import { createWebConfig } from '../../../shared/vite.base.mts';
+
+const repositoryRoot = resolve(import.meta.dirname, '../../../..');
 
 /** Metro runs this Babel plugin on the phone. Without it, animations silently do nothing. */
 const worklets: Plugin = {
@@ -28,10 +32,31 @@ const worklets: Plugin = {
   },
 };
 
+/** Serves the map's streets from DEV_DATA_DIR, so that they are never copied into a build. */
+function serveBasemap({ middlewares }: { middlewares: Connect.Server }) {
+  const dataDirectory = process.env.DEV_DATA_DIR;
+  middlewares.use('/basemap.geojson', (_request, response, next) => {
+    if (!dataDirectory) {
+      response.writeHead(204).end();
+      return;
+    }
+    response.setHeader('Content-Type', 'application/geo+json');
+    createReadStream(resolve(repositoryRoot, dataDirectory, 'tehran-basemap.geojson'))
+      .on('error', next)
+      .pipe(response);
+  });
+}
+
+const basemap: Plugin = {
+  name: 'basemap',
+  configureServer: serveBasemap,
+  configurePreviewServer: serveBasemap,
+};
+
 export default defineConfig(({ mode }) =>
   mergeConfig(createWebConfig(mode), {
     root: import.meta.dirname,
-    plugins: [react(), worklets],
+    plugins: [react(), worklets, basemap],
     optimizeDeps: { rolldownOptions: { plugins: [worklets] } },
     build: { minify: false, reportCompressedSize: false, chunkSizeWarningLimit: Infinity },
     server: {

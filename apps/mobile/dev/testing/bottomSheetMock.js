@@ -7,4 +7,9 @@ function BottomSheetModal({ ref, onDismiss, children }) {
   return children;
 }
 
-module.exports = { __esModule: true, ...libraryMock, BottomSheetModal };
+module.exports = {
+  __esModule: true,
+  ...libraryMock,
+  BottomSheetModal,
+  useBottomSheetScrollableCreator: () => libraryMock.BottomSheetScrollView,
+};

@@ -4,8 +4,6 @@ export const map = {
   placesHere: 'Places here',
   nearest: 'Nearest',
   recenter: 'Show my position',
-  expandList: 'Expand the list',
-  collapseList: 'Show the map',
   tilesFailed: 'The map is offline. Showing pins only.',
   empty: {
     title: 'No places in this area',

@@ -6,8 +6,6 @@ export const map: typeof english = {
   placesHere: 'مکان‌های اینجا',
   nearest: 'نزدیک‌ترین',
   recenter: 'نمایش موقعیت من',
-  expandList: 'باز کردن فهرست',
-  collapseList: 'نمایش نقشه',
   tilesFailed: 'نقشه آفلاین است. فقط نشانگرها را می‌بینید.',
   empty: {
     title: 'در این محدوده مکانی نیست',

@@ -1,0 +1,50 @@
+import { Banner } from '@dorobar/shared/components';
+import { useErrorMessage } from '@dorobar/shared/i18n';
+import { radii, SCREEN_MARGIN } from '@dorobar/shared/theme';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { MapPlaces } from './useMapPlaces';
+
+interface MapNoticeProps {
+  places: MapPlaces;
+  haveTilesFailed: boolean;
+  onReloadMap: () => void;
+}
+
+/** Shows at most one banner: no connection, failed pins or failed tiles. */
+export function MapNotice({ places, haveTilesFailed, onReloadMap }: MapNoticeProps) {
+  const { t } = useTranslation(['map', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const label = t('common:actions.retry');
+  if (!useIsOnline()) {
+    return <OfflineBanner style={styles.banner} />;
+  }
+  if (places.pinsError) {
+    return (
+      <Banner
+        icon={faTriangleExclamation}
+        message={getErrorMessage(places.pinsError)}
+        action={{ label, onPress: places.refetchPins }}
+        style={styles.banner}
+      />
+    );
+  }
+  return (
+    haveTilesFailed && (
+      <Banner
+        icon={faWifi}
+        message={t('tilesFailed')}
+        action={{ label, onPress: onReloadMap }}
+        style={styles.banner}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginTop: 4, marginHorizontal: SCREEN_MARGIN, borderRadius: radii.control },
+});
