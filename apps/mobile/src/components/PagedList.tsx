@@ -88,11 +88,11 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       // New rows at the top, such as the results of a new query, must be visible.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={[
+      contentContainerStyle={StyleSheet.flatten([
         styles.content,
         { paddingBottom: bottomInset + 8 },
         contentContainerStyle,
-      ]}
+      ])}
       {...listProps}
     />
   );
