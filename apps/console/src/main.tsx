@@ -1,0 +1,30 @@
+import '@dorobar/shared/fonts.css';
+import { LanguageProvider } from '@dorobar/shared/i18n';
+import { ThemeProvider } from '@dorobar/shared/theme';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { Provider } from 'react-redux';
+import { RouterProvider } from 'react-router/dom';
+import { z } from 'zod';
+import './global.css';
+import { i18n } from './locales';
+import { router } from './router';
+import { Document } from './shell/Document';
+import { store } from './store';
+
+// The Content-Security-Policy forbids the code generation that zod otherwise attempts.
+z.config({ jitless: true });
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <StrictMode>
+    <Provider store={store}>
+      <LanguageProvider i18n={i18n}>
+        <ThemeProvider preference="system">
+          <Document>
+            <RouterProvider router={router} />
+          </Document>
+        </ThemeProvider>
+      </LanguageProvider>
+    </Provider>
+  </StrictMode>,
+);
