@@ -56,7 +56,7 @@ it('keeps the order of a phone number in right-to-left text', () => {
 
 it('isolates a Persian name between English details', () => {
   expect(english.joinDetails('Cafe', 'ونک', undefined, '320 m')).toBe(
-    'Cafe · \u2068ونک\u2069 · 320 m',
+    'Cafe · \u200E\u2068ونک\u2069 · 320 m',
   );
 });
 

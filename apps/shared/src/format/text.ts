@@ -7,6 +7,9 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
+/** Sets the direction of a line that starts with an isolate, which some text engines do not skip. */
+const directionMarks: Record<Language, string> = { en: '\u200E', fa: '\u200F' };
+
 const oppositeDirectionLetters: Record<Language, RegExp> = {
   en: /[\u0621-\u064A\u066E-\u06D3]/,
   fa: /[a-z]/i,
@@ -28,7 +31,7 @@ export function foldDigits(text: string): string {
 /** Keeps text of the other direction from reordering the line that contains it. */
 export function isolateText(text: string, language: Language): string {
   return oppositeDirectionLetters[language].test(text)
-    ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
+    ? directionMarks[language] + FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
     : text;
 }
 
