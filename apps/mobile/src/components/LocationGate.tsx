@@ -1,10 +1,10 @@
-import { Skeleton, SkeletonBlock, SkeletonRows, Text } from '@dorobar/shared/components';
-import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '@dorobar/shared/theme';
+import type { Neighborhood } from '@dorobar/shared/api';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useLocationIssue } from '../hooks/useLocationIssue';
 import { useSearchOrigin, type SearchOrigin } from '../hooks/useSearchOrigin';
+import { useAppDispatch } from '../store/hooks';
+import { neighborhoodChosen } from '../store/slices/searchArea';
+import { LocatingState } from './location/LocatingState';
 import { LocationSetup } from './location/LocationSetup';
 import { OfflineBanner } from './OfflineBanner';
 import { Screen } from './Screen';
@@ -25,32 +25,18 @@ export function LocationGate({ children, fallback = <MissingOriginScreen /> }: L
 }
 
 function MissingOriginScreen() {
+  const dispatch = useAppDispatch();
   const issue = useLocationIssue();
+  const chooseNeighborhood = (neighborhood: Neighborhood) =>
+    dispatch(neighborhoodChosen(neighborhood));
   return (
     <Screen>
       <OfflineBanner />
-      {issue ? <LocationSetup {...issue} /> : <LocatingSkeleton />}
+      {issue ? (
+        <LocationSetup {...issue} onSelect={chooseNeighborhood} />
+      ) : (
+        <LocatingState onSelect={chooseNeighborhood} />
+      )}
     </Screen>
   );
 }
-
-function LocatingSkeleton() {
-  const { t } = useTranslation('location');
-  return (
-    <>
-      <Text variant="secondary" weight="semibold" color="textMuted" style={styles.status}>
-        {t('locating')}
-      </Text>
-      <Skeleton style={styles.header}>
-        <SkeletonBlock width="36%" height={28} />
-        <SkeletonBlock height={MIN_TOUCH_SIZE} radius={radii.control} />
-      </Skeleton>
-      <SkeletonRows />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  status: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
-  header: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
-});

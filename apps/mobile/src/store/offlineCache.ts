@@ -3,7 +3,6 @@ import type { KeyValueStorage } from '../services/storage';
 /** The number of responses kept per group. The least recently written one is dropped first. */
 const groupCapacities = {
   config: 1,
-  coverage: 1,
   diary: 5,
   explore: 1,
   mapPins: 1,

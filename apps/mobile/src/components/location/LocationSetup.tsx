@@ -3,24 +3,22 @@ import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArr
 import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppDispatch } from '../../store/hooks';
 import type { LocationIssue } from '../../store/locationSelectors';
-import { neighborhoodChosen } from '../../store/slices/searchArea';
 import { NeighborhoodList } from './NeighborhoodList';
+import type { NeighborhoodSelectionProps } from './NeighborhoodResults';
 
-interface LocationSetupProps {
+interface LocationSetupProps extends NeighborhoodSelectionProps {
   kind: LocationIssue;
   action: ButtonProps;
 }
 
 /** Explains a location issue and offers its next action, above the neighborhood picker. */
-export function LocationSetup({ kind, action }: LocationSetupProps) {
+export function LocationSetup({ kind, action, onSelect }: LocationSetupProps) {
   const { t } = useTranslation('location');
-  const dispatch = useAppDispatch();
   const isUnrequested = kind === 'unrequested';
   return (
     <NeighborhoodList
-      onSelect={neighborhood => dispatch(neighborhoodChosen(neighborhood))}
+      onSelect={onSelect}
       introduction={
         <View style={styles.introduction}>
           <IconTile icon={isUnrequested ? faLocationArrow : faMapLocationDot} />

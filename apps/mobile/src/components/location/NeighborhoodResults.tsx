@@ -12,7 +12,8 @@ import { useFormatters } from '@dorobar/shared/format';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { memo } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useListNeighborhoodsInfiniteQuery } from '../../store/endpoints/neighborhoods';
@@ -38,8 +39,14 @@ export const NeighborhoodResults = memo(function NeighborhoodResults({
   const { t } = useTranslation('location');
   const query = useListNeighborhoodsInfiniteQuery(searchText);
   const neighborhoods = flattenPages(query.data);
+  const listRef = useRef<FlashListRef<Neighborhood>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [searchText]);
+
   return (
     <PagedList
+      ref={listRef}
       query={query}
       keepsPreviousItems
       keyExtractor={({ id }) => id}

@@ -16,7 +16,7 @@ export const explore = {
     updating: 'Updating results',
     corrected: 'Showing results for “{{query}}”',
     expanded: 'Including places up to {{distance}} away',
-    last: 'Last places you browsed',
+    last: 'Your last nearby list',
   },
   openNow: 'Open now',
   sort: { title: 'Sort by', distance: 'Nearest', rating: 'Top rated' },

@@ -4,6 +4,7 @@ import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { CategoryChips } from '../../components/CategoryChips';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -61,18 +62,20 @@ export function PlaceSearch({ origin, onChangeArea }: PlaceSearchProps) {
       </View>
       <CategoryChips selectedId={criteria.category} onSelect={selectCategory} />
       <OfflineBanner style={styles.offlineBanner} />
-      {showsRecents ? (
-        <Recents onSelectSearch={submitSearch} />
-      ) : (
-        <SearchResults
-          criteria={criteria}
-          isSearching={isSearching}
-          onChangeFilters={updateFilters}
-          onClearFilters={clearFilters}
-          onWidenSearch={widenSearch}
-          onChangeArea={onChangeArea}
-        />
-      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        {showsRecents ? (
+          <Recents onSelectSearch={submitSearch} />
+        ) : (
+          <SearchResults
+            criteria={criteria}
+            isSearching={isSearching}
+            onChangeFilters={updateFilters}
+            onClearFilters={clearFilters}
+            onWidenSearch={widenSearch}
+            onChangeArea={onChangeArea}
+          />
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
@@ -86,5 +89,6 @@ const styles = StyleSheet.create({
   },
   field: { flex: 1 },
   cancelButton: { marginEnd: -12 },
+  content: { flex: 1 },
   offlineBanner: { marginTop: 4 },
 });

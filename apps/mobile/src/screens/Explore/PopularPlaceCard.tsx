@@ -28,7 +28,7 @@ export function PopularPlaceCard({ place, onPress }: { place: PopularPlace; onPr
         <Image source={{ uri: place.thumbnailUrl }} style={StyleSheet.absoluteFill} />
       )}
       <View>
-        <CaptionScrim />
+        <CaptionScrim hasPhoto={!!place.thumbnailUrl} />
         <View style={styles.caption}>
           <Text weight="semibold" color="onFill" numberOfLines={1}>
             {formatName(place)}
@@ -45,8 +45,8 @@ export function PopularPlaceCard({ place, onPress }: { place: PopularPlace; onPr
   );
 }
 
-/** Gives the caption a contrast of 4.5:1 on a white photo. */
-function CaptionScrim() {
+/** Gives the caption a contrast of 4.5:1 on a white photo, or on the category's color. */
+function CaptionScrim({ hasPhoto }: { hasPhoto: boolean }) {
   const gradientId = useId();
   const { colors } = useTheme();
   return (
@@ -58,7 +58,7 @@ function CaptionScrim() {
           <Stop offset="1" stopColor={colors.backdrop} stopOpacity={0.75} />
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      <Rect width="100%" height="100%" opacity={hasPhoto ? 1 : 0.4} fill={`url(#${gradientId})`} />
     </Svg>
   );
 }

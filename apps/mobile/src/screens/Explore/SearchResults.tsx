@@ -40,7 +40,7 @@ export const SearchResults = memo(function SearchResults({
   const result = query.currentData?.pages[0];
   const isUnavailable = !useIsOnline() || query.isError;
   const lastPlaces = useLastPlaces(!result && isUnavailable && isDefaultSearch(criteria));
-  const openResult = useOpenResult(result?.correctedQuery ?? criteria.q);
+  const openResult = useOpenResult(criteria.q);
 
   const listRef = useRef<FlashListRef<Place>>(null);
   useScrollToTop(listRef);
@@ -59,7 +59,6 @@ export const SearchResults = memo(function SearchResults({
   return (
     <PagedList
       ref={listRef}
-      testID="search-results"
       query={query}
       keepsPreviousItems
       keyExtractor={({ id }) => id}
