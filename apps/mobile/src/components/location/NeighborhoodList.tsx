@@ -1,10 +1,10 @@
 import { SearchField } from '@dorobar/shared/components';
+import { useDebouncedSearchText } from '@dorobar/shared/forms';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useDebouncedSearchText } from '../../hooks/useDebouncedSearchText';
 import { NeighborhoodResults, type NeighborhoodSelectionProps } from './NeighborhoodResults';
 
 interface NeighborhoodListProps extends NeighborhoodSelectionProps {

@@ -1,8 +1,8 @@
+import { useDebouncedSearchText } from '@dorobar/shared/forms';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import { useDebouncedSearchText } from '../../hooks/useDebouncedSearchText';
 import { useAppDispatch } from '../../store/hooks';
 import { searchSubmitted } from '../../store/slices/recents';
 
