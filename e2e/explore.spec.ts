@@ -5,6 +5,17 @@ import { expect, test } from './support/test';
 
 const getRows = (page: Page) => page.getByTestId('place-row').filter({ visible: true });
 
+/** Compares the rows from top to bottom. FlashList recycles rows, so document order can differ. */
+async function expectRows(page: Page, expected: RegExp[]) {
+  const listRowTexts = () =>
+    getRows(page).evaluateAll(rows =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(row => row.textContent),
+    );
+  await expect.poll(listRowTexts).toEqual(expected.map(pattern => expect.stringMatching(pattern)));
+}
+
 async function postReview(area: TestArea, placeId: string, rating: number) {
   const input = { placeId, rating, text: 'A review that is long enough to post.' };
   await callApi('POST', '/reviews', input, await area.createMember());
@@ -30,7 +41,7 @@ test('acceptance 1: the Cafe chip lists nearby cafes by distance with their open
 
   await page.getByRole('radio', { name: 'Cafe' }).click();
 
-  await expect(getRows(page)).toHaveText([
+  await expectRows(page, [
     /Near Cafe.*200 m.*Open/,
     /Middle Cafe.*900 m.*Closed/,
     /Far Cafe.*1\.9 km.*Open/,
@@ -49,7 +60,7 @@ test('acceptance 2: with location denied, results center on the picked neighborh
   await typeSearch(page, area.name);
   await page.getByRole('button', { name: area.name }).click();
 
-  await expect(getRows(page)).toHaveText([/Corner Cafe.*400 m/]);
+  await expectRows(page, [/Corner Cafe.*400 m/]);
   await expect(page.getByRole('button', { name: 'Change area' })).toHaveText(area.name);
 });
 
@@ -61,7 +72,7 @@ test('corrects a typo and keeps the focus in the search field', async ({ area, o
   await typeSearch(page, 'safron');
 
   await expect(page.getByText('Showing results for “saffron”')).toBeVisible();
-  await expect(getRows(page)).toHaveText([/Saffron House/]);
+  await expectRows(page, [/Saffron House/]);
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
 
@@ -73,7 +84,7 @@ test('finds a restaurant by a menu item and shows the dish', async ({ area, open
 
   await typeSearch(page, 'fesenjan');
 
-  await expect(getRows(page)).toHaveText([/Garden Kitchen.*On the menu: Fesenjan/]);
+  await expectRows(page, [/Garden Kitchen.*On the menu: Fesenjan/]);
 });
 
 test('"pharmacy" finds a pharmacy with a Persian name', async ({ area, openApp }) => {
@@ -83,7 +94,7 @@ test('"pharmacy" finds a pharmacy with a Persian name', async ({ area, openApp }
 
   await typeSearch(page, 'pharmacy');
 
-  await expect(getRows(page)).toHaveText([/داروخانه دکتر امینی/]);
+  await expectRows(page, [/داروخانه دکتر امینی/]);
 });
 
 test('sorts by rating', async ({ area, openApp }) => {
@@ -92,12 +103,12 @@ test('sorts by rating', async ({ area, openApp }) => {
   await postReview(area, nearPlace.id, 2);
   await postReview(area, farPlace.id, 5);
   const page = await openApp();
-  await expect(getRows(page)).toHaveText([/Near Cafe/, /Far Cafe/]);
+  await expectRows(page, [/Near Cafe/, /Far Cafe/]);
 
   await page.getByRole('button', { name: 'Nearest' }).click();
   await page.getByRole('button', { name: 'Top rated' }).click();
 
-  await expect(getRows(page)).toHaveText([/Far Cafe/, /Near Cafe/]);
+  await expectRows(page, [/Far Cafe/, /Near Cafe/]);
 });
 
 test('offers recent searches and viewed places in the empty field', async ({ area, openApp }) => {
@@ -126,8 +137,10 @@ test('a saved place is readable after an offline restart', async ({ area, openAp
   await expect(page.getByRole('button', { name: 'Remove Corner Cafe' })).toBeVisible();
 
   await updateDevice(page, { isOnline: false });
-  await page.reload();
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Saved places', exact: true }).click();
 
+  await expect(page.getByRole('button', { name: 'Remove Corner Cafe' })).toBeVisible();
   await expect(getVisibleText(page, /You’re offline/)).toBeVisible();
   await getRows(page).click();
   await expect(getVisibleText(page, 'Cardamom tea')).toBeVisible();
@@ -158,7 +171,7 @@ test('searches in Persian, with Arabic letter variants', async ({ area, openApp 
 
   await typeSearch(page, 'كيك يزدي');
 
-  await expect(getRows(page)).toHaveText([/کیک یزدی.*۲۵۰ متر.*نانوایی/]);
+  await expectRows(page, [/کیک یزدی.*۲۵۰ متر.*نانوایی/]);
   await getRows(page).click();
   await expect(page).toHaveURL(`/places/${place.id}`);
 });
