@@ -1,5 +1,6 @@
-import type { Thread } from '@dorobar/shared/api';
-import { api } from '../api';
+import type { Message, MessageInput, Thread } from '@dorobar/shared/api';
+import { threadsApi } from '../endpoints/threads';
+import { receiveMessage } from '../liveUpdateThunks';
 import { selectUserId } from '../slices/session';
 import type { AppThunk } from '../types';
 import { itemRemoved } from './queueSlice';
@@ -11,18 +12,28 @@ export function sendMessage({
   write,
 }: QueueItem<MessageWrite>): AppThunk<Promise<void>> {
   return async (dispatch, getState, { httpClient }) => {
-    const threadId =
-      write.threadId ??
-      (await httpClient.post<Thread>('/threads', { placeId: write.place.id })).data.id;
-    if (selectUserId(getState()) !== userId) {
-      return; // The account changed during the first request; the item waits for its own.
+    const isAuthorSignedIn = () => selectUserId(getState()) === userId;
+    let { threadId } = write;
+    if (!threadId) {
+      const placeId = write.place.id;
+      const { data: thread } = await httpClient.post<Thread>('/threads', { placeId });
+      if (!isAuthorSignedIn()) {
+        return; // The account changed during the request; the item waits for its own.
+      }
+      // An open conversation needs its thread's ID to show the stored message.
+      const entry = { endpointName: 'openThread', arg: placeId, value: thread } as const;
+      dispatch(threadsApi.util.upsertQueryEntries([entry]));
+      threadId = thread.id;
     }
-    await httpClient.post(
+
+    const { data: message } = await httpClient.post<Message>(
       `/threads/${threadId}/messages`,
-      { body: write.body },
+      { body: write.body } satisfies MessageInput,
       { headers: { 'Idempotency-Key': id } },
     );
+    if (isAuthorSignedIn()) {
+      dispatch(receiveMessage(message));
+    }
     dispatch(itemRemoved({ id }));
-    dispatch(api.util.invalidateTags(['Threads', 'Messages']));
   };
 }

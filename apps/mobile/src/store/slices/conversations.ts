@@ -33,9 +33,7 @@ export const conversationsSlice = createSlice({
       .addCase(sessionEnded, () => initialState)
       .addMatcher(threadsApi.endpoints.listMessages.matchFulfilled, (state, { payload }) => {
         const [newest] = flattenPages(payload);
-        if (newest) {
-          state.liveMessages = state.liveMessages.filter(message => !isFetched(message, newest));
-        }
+        state.liveMessages = state.liveMessages.filter(message => !isFetched(message, newest));
       }),
   selectors: {
     selectLiveMessages: state => state.liveMessages,
@@ -44,9 +42,11 @@ export const conversationsSlice = createSlice({
 });
 
 /** True when the pages that start at newest hold message, or will once older ones are loaded. */
-function isFetched(message: Message, newest: Message) {
-  const isOlder = Date.parse(message.createdAt) < Date.parse(newest.createdAt);
-  return message.id === newest.id || (message.threadId === newest.threadId && isOlder);
+export function isFetched(message: Message, newest: Message | undefined): boolean {
+  return (
+    message.threadId === newest?.threadId &&
+    (message.id === newest.id || Date.parse(message.createdAt) < Date.parse(newest.createdAt))
+  );
 }
 
 export const { messageStored, visibleThreadChanged } = conversationsSlice.actions;
