@@ -5,6 +5,7 @@ import {
   type Review,
   type ReviewDetail,
 } from '@dorobar/shared/api';
+import { api, contributionTags } from './api';
 import { placesApi } from './endpoints/places';
 import { reviewsApi } from './endpoints/reviews';
 import type { AppThunk, RootState } from './types';
@@ -66,6 +67,18 @@ export function cacheReviewPhoto(reviewId: string, photo: Photo): AppThunk {
       photos.push(photo);
     }
   });
+}
+
+export function waitForRunningQueries(): AppThunk<Promise<unknown>> {
+  return dispatch => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+}
+
+/** Resolves after the refetch, so that no list from before the next upload arrives after it. */
+export function refetchContributions(): AppThunk<Promise<unknown>> {
+  return dispatch => {
+    dispatch(api.util.invalidateTags([...contributionTags]));
+    return dispatch(waitForRunningQueries());
+  };
 }
 
 /** A review from any loaded list of a place's reviews. */

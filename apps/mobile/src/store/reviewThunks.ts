@@ -46,6 +46,13 @@ export function discardDraft(draftKey: ReviewDraftKey): AppThunk {
   };
 }
 
+export function discardReviewDrafts(userId: string): AppThunk {
+  return (dispatch, getState) =>
+    Object.keys(getState().reviewDrafts[userId] ?? {}).forEach(placeId =>
+      dispatch(discardDraft({ userId, placeId })),
+    );
+}
+
 /** Deletes a photo file and removes it from the queued review or the draft that holds it. */
 export function removeLocalPhoto(draftKey: ReviewDraftKey, fileName: string): AppThunk {
   return (dispatch, getState, { services }) => {

@@ -19,7 +19,7 @@ export function RatingOverview({ summary }: { summary: RatingSummary }) {
           {formatRating(summary.average)}
         </Text>
         <Stars rating={summary.average} />
-        <Text variant="caption" color="textMuted" style={styles.count}>
+        <Text variant="caption" color="textMuted">
           {t('common:reviewCount', { count: summary.count })}
         </Text>
       </View>
@@ -55,8 +55,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 20,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  average: { alignItems: 'center' },
-  count: { marginTop: 4 },
+  average: { alignItems: 'center', gap: 3 },
   histogram: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   digit: { minWidth: 10 },

@@ -14,6 +14,23 @@ import type { PromptAction } from '../PromptProvider';
 import { useDeletionPrompts } from './useDeletionPrompts';
 import { useOpenReviewForm } from './useOpenReviewForm';
 
+const deleteAppearance = { icon: faTrash, isDestructive: true };
+
+/** Edit and Delete, for the member's own review. */
+export function useAuthorActions(review: Review): PromptAction[] {
+  const { t } = useTranslation();
+  const openReviewForm = useOpenReviewForm(review.placeId);
+  const { confirmReviewDeletion } = useDeletionPrompts();
+  return [
+    { label: t('actions.edit'), icon: faPen, onPress: openReviewForm },
+    {
+      ...deleteAppearance,
+      label: t('actions.delete'),
+      onPress: () => confirmReviewDeletion(review),
+    },
+  ];
+}
+
 /** The menu of a review and its reply, which depends on who wrote each. */
 export function useReviewActions(review: Review, place: Place): PromptAction[] {
   const { t } = useTranslation('reviews');
@@ -22,12 +39,8 @@ export function useReviewActions(review: Review, place: Place): PromptAction[] {
   const userId = useAppSelector(selectUserId);
   const requireSignIn = useRequireSignIn();
   const blockUser = useBlockUser();
-  const openReviewForm = useOpenReviewForm(place.id);
-  const { confirmReviewDeletion, confirmReplyDeletion } = useDeletionPrompts();
-
-  function buildDeleteAction(label: string, onPress: () => void): PromptAction {
-    return { label, icon: faTrash, isDestructive: true, onPress };
-  }
+  const authorActions = useAuthorActions(review);
+  const { confirmReplyDeletion } = useDeletionPrompts();
 
   function listSafetyActions(
     targetType: 'review' | 'reply',
@@ -50,10 +63,7 @@ export function useReviewActions(review: Review, place: Place): PromptAction[] {
 
   function listReviewActions(): PromptAction[] {
     return review.userId === userId
-      ? [
-          { label: t('menu.edit'), icon: faPen, onPress: openReviewForm },
-          buildDeleteAction(t('menu.delete'), () => confirmReviewDeletion(review)),
-        ]
+      ? authorActions
       : listSafetyActions('review', { userId: review.userId, name: review.author.displayName });
   }
 
@@ -62,7 +72,13 @@ export function useReviewActions(review: Review, place: Place): PromptAction[] {
       return [];
     }
     return place.ownerId === userId
-      ? [buildDeleteAction(t('reply.delete'), () => confirmReplyDeletion(review.id))]
+      ? [
+          {
+            ...deleteAppearance,
+            label: t('reply.delete'),
+            onPress: () => confirmReplyDeletion(review.id),
+          },
+        ]
       : listSafetyActions('reply', {
           userId: place.ownerId,
           name: formatName(place),

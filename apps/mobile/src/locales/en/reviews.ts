@@ -16,13 +16,10 @@ export const reviews = {
     showAll: 'Show all reviews',
     ownTitle: 'You haven’t written a review yet',
     ownMessage: 'Each review helps a neighbor choose and earns you {{points}} points.',
-    findPlace: 'Find a place to review',
   },
   menu: {
     label: 'Options for the review by {{name}}',
     ownLabel: 'Options for your review of {{name}}',
-    edit: 'Edit review',
-    delete: 'Delete review',
     block: 'Block {{name}}',
   },
   deletion: {
@@ -72,7 +69,7 @@ export const reviews = {
       excellent: 'Excellent',
     },
     text: 'Your review',
-    placeholder: 'What should your neighbors know before they go?',
+    placeholder: 'What should your neighbors know?',
     draftSaved: 'Draft saved',
     lengthHint: 'At least {{limit}} characters',
     characterCount: '{{length}} / {{limit}}',

@@ -23,13 +23,10 @@ export const reviews: typeof english = {
     showAll: 'نمایش همهٔ نظرها',
     ownTitle: 'هنوز نظری ننوشته‌اید',
     ownMessage: 'هر نظر به انتخاب یک همسایه کمک می‌کند و {{points}} امتیاز دارد.',
-    findPlace: 'پیدا کردن یک مکان',
   },
   menu: {
     label: 'گزینه‌های نظر {{name}}',
     ownLabel: 'گزینه‌های نظر شما دربارهٔ {{name}}',
-    edit: 'ویرایش نظر',
-    delete: 'حذف نظر',
     block: 'مسدود کردن {{name}}',
   },
   deletion: {

@@ -18,4 +18,4 @@ export const photosApi = api.injectEndpoints({
   }),
 });
 
-export const { useListPlacePhotosInfiniteQuery, useDeletePhotoMutation } = photosApi;
+export const { useListPlacePhotosInfiniteQuery } = photosApi;

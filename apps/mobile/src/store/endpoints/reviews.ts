@@ -49,6 +49,7 @@ export const reviewsApi = api.injectEndpoints({
       query: reviewId => ({ method: 'delete', url: `/reviews/${reviewId}` }),
       invalidatesTags: contributionTags,
     }),
+    // Needs no idempotency key: a repeat replaces the reply and notifies nobody.
     replyToReview: build.mutation<Review, ReplyInput & { reviewId: string }>({
       query: ({ reviewId, ...data }) => ({
         method: 'post',

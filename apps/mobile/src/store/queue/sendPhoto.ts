@@ -1,6 +1,5 @@
 import { UPLOAD_OPTIONS, type Photo } from '@dorobar/shared/api';
-import { api, contributionTags } from '../api';
-import { cacheReviewPhoto } from '../reviewCache';
+import { cacheReviewPhoto, refetchContributions } from '../reviewCache';
 import { PHOTO_POINTS } from '../reviewRules';
 import { selectUserId } from '../slices/session';
 import { selectToast, toastShown } from '../slices/toast';
@@ -30,7 +29,7 @@ export function sendPhoto(item: QueueItem<PhotoWrite>): AppThunk<Promise<void>> 
       dispatch(showPhotoPoints());
     }
     dispatch(discardItem(item));
-    dispatch(api.util.invalidateTags([...contributionTags]));
+    await dispatch(refetchContributions());
   };
 }
 

@@ -1,6 +1,10 @@
 import type { NewReviewInput, Review, ReviewInput } from '@dorobar/shared/api';
-import { api, contributionTags } from '../api';
-import { cacheEditedReview, cacheNewReview } from '../reviewCache';
+import {
+  cacheEditedReview,
+  cacheNewReview,
+  refetchContributions,
+  waitForRunningQueries,
+} from '../reviewCache';
 import { REVIEW_POINTS } from '../reviewRules';
 import { selectUserId } from '../slices/session';
 import { toastShown } from '../slices/toast';
@@ -22,7 +26,7 @@ export function sendReview({ id, userId, write }: QueueItem<ReviewWrite>): AppTh
           options,
         );
     // A list that was requested before the write would overwrite the review in the cache.
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    await dispatch(waitForRunningQueries());
 
     // Photos can be removed from the item during the request.
     const currentWrite = getState().queue.find(item => item.id === id)?.write;
@@ -34,7 +38,7 @@ export function sendReview({ id, userId, write }: QueueItem<ReviewWrite>): AppTh
       dispatch(showStoredReview(write, review));
     }
     dispatch(itemRemoved({ id, followUps }));
-    dispatch(api.util.invalidateTags([...contributionTags]));
+    await dispatch(refetchContributions());
   };
 }
 

@@ -1,12 +1,12 @@
 import { flattenPages, type ReviewDetail } from '@dorobar/shared/api';
-import { Button, EmptyState } from '@dorobar/shared/components';
+import { EmptyState } from '@dorobar/shared/components';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExploreButton } from '../../../components/ExploreButton';
 import { PagedList } from '../../../components/PagedList';
 import { QueuedReviewRow } from '../../../components/reviews/QueuedReviewRow';
 import { ReviewsSkeleton } from '../../../components/reviews/ReviewsSkeleton';
-import { useAppNavigation } from '../../../navigation/types';
 import { useListOwnReviewsInfiniteQuery } from '../../../store/endpoints/reviews';
 import { useAppSelector } from '../../../store/hooks';
 import { selectQueuedReviews } from '../../../store/queue/selectors';
@@ -25,7 +25,6 @@ interface OwnReviewListProps {
 /** The My reviews section of Profile. */
 export function OwnReviewList({ header }: OwnReviewListProps) {
   const { t } = useTranslation('reviews');
-  const navigation = useAppNavigation();
   const query = useListOwnReviewsInfiniteQuery();
   const queuedReviews = useAppSelector(selectQueuedReviews);
   const storedData = query.currentData;
@@ -55,10 +54,7 @@ export function OwnReviewList({ header }: OwnReviewListProps) {
           title={t('empty.ownTitle')}
           message={t('empty.ownMessage', { points: REVIEW_POINTS })}
         >
-          <Button
-            label={t('empty.findPlace')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
-          />
+          <ExploreButton />
         </EmptyState>
       }
     />

@@ -9,9 +9,9 @@ import { RemovalBanner } from '../../../components/reviews/RemovalBanner';
 import { ReviewDetails } from '../../../components/reviews/ReviewDetails';
 import { ReviewLayout } from '../../../components/reviews/ReviewLayout';
 import { ReviewPhotoStrip } from '../../../components/reviews/ReviewPhotoStrip';
-import { useReviewActions } from '../../../components/reviews/useReviewActions';
+import { useAuthorActions, useReviewActions } from '../../../components/reviews/useReviewActions';
+import { SwipeableRow } from '../../../components/SwipeableRow';
 import { PlaceLink } from './PlaceLink';
-import { SwipeableReview } from './SwipeableReview';
 
 interface OwnReviewRowProps {
   review: ReviewDetail;
@@ -20,10 +20,10 @@ interface OwnReviewRowProps {
 export const OwnReviewRow = memo(function OwnReviewRow({ review }: OwnReviewRowProps) {
   const { t } = useTranslation('reviews');
   const { formatName } = useFormatters();
+  const authorActions = useAuthorActions(review);
   const actions = useReviewActions(review, review.place);
   return (
-    // The key closes the actions when the list recycles this row.
-    <SwipeableReview key={review.id} review={review}>
+    <SwipeableRow key={review.id} actions={authorActions}>
       <ReviewLayout
         heading={<PlaceLink place={review.place} />}
         menu={{ label: t('menu.ownLabel', { name: formatName(review.place) }), actions }}
@@ -34,7 +34,7 @@ export const OwnReviewRow = memo(function OwnReviewRow({ review }: OwnReviewRowP
         <ReviewPhotoStrip review={review} layout="wrapped" />
         <OwnerReply review={review} />
       </ReviewLayout>
-    </SwipeableReview>
+    </SwipeableRow>
   );
 });
 
