@@ -11,6 +11,9 @@ if (fs.existsSync(environmentFile)) {
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [path.resolve(__dirname, '../..')],
-  // Babel inlines the settings, so they belong in the transform cache's key.
-  cacheVersion: JSON.stringify(settingNames.map(name => process.env[name])),
+  // Metro's own cache key covers neither Babel's configuration nor the settings that it inlines.
+  cacheVersion: JSON.stringify([
+    fs.readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8'),
+    ...settingNames.map(name => process.env[name]),
+  ]),
 });
