@@ -60,10 +60,16 @@ func (c *Cluster) GetURL(name string) string {
 	return databaseURL.String()
 }
 
-// CreateDatabase creates name as a copy of templateName, unless it exists.
-func (c *Cluster) CreateDatabase(ctx context.Context, name, templateName string) error {
+// HasDatabase reports whether the database name exists.
+func (c *Cluster) HasDatabase(ctx context.Context, name string) (bool, error) {
 	var exists bool
 	err := c.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
+	return exists, err
+}
+
+// CreateDatabase creates name as a copy of templateName, unless it exists.
+func (c *Cluster) CreateDatabase(ctx context.Context, name, templateName string) error {
+	exists, err := c.HasDatabase(ctx, name)
 	if err != nil || exists {
 		return err
 	}

@@ -7,15 +7,14 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"dorobar.app/server/api"
 	"dorobar.app/server/internal/apperror"
 	"dorobar.app/server/internal/webpage"
 )
-
-const minCompressedBytes = 1024
 
 func init() {
 	gin.SetMode(gin.ReleaseMode)
@@ -46,11 +45,10 @@ func NewHandler(server *Server, pages *webpage.Handler) (http.Handler, error) {
 	})
 	router.GET("/ws", server.connectSocket)
 
-	// A panic that unwinds through the gzip middleware would make it send an empty 200 response.
-	requests := router.Group("", server.rejectInvalidURLText, compressResponse(), recoverPanic)
+	requests := router.Group("", server.rejectInvalidURLText)
 	pages.RegisterRoutes(requests)
 	server.registerOperations(requests.Group("", server.checkRequest(operations)))
-	return router, nil
+	return compressResponses(router)
 }
 
 func (s *Server) registerOperations(router gin.IRouter) {
@@ -83,10 +81,16 @@ func setCommonHeaders(c *gin.Context) {
 	c.Header("Cache-Control", "no-store") // Media and pages set their own.
 }
 
-func compressResponse() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed,
-		gzip.WithMinLength(minCompressedBytes),
-		gzip.WithExcludedExtensions([]string{".jpg", ".png", ".woff2"}))
+func compressResponses(handler http.Handler) (http.Handler, error) {
+	wrapHandler, err := gzhttp.NewWrapper(
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+		gzhttp.ExceptContentTypes([]string{"image/jpeg", "image/png", "font/woff2"}),
+	)
+	if err != nil {
+		return nil, err
+	}
+	return wrapHandler(handler), nil
 }
 
 func allowOrigins(origins []string) gin.HandlerFunc {

@@ -10,8 +10,8 @@ import (
 	"dorobar.app/server/internal/model"
 )
 
-// placeColumns are the columns of a list item, in the order of scanMatch.
-const placeColumns = `id, neighborhood_id, timezone, category_id, name, name_en, lat, lng, address, phone,
+// PlaceColumns are the columns of a list item, in the order of scanMatch.
+const PlaceColumns = `id, neighborhood_id, timezone, category_id, name, name_en, lat, lng, address, phone,
 	hours, reopens_on, owner_id, slug, rating_avg, rating_count, cover_key, created_at`
 
 // Match is one result. Place holds only the fields that lists show.

@@ -51,7 +51,7 @@ type Statement struct {
 func BuildStatement(criteria Criteria, after *SortKey, rowCount int, now time.Time) Statement {
 	statement := Statement{Args: []any{criteria.Origin.FormatCube()}}
 	innerCondition, outerCondition := statement.bindArea(criteria)
-	conditions := append(statement.bindFilters(criteria, now), innerCondition)
+	conditions := append(statement.BindFilters(criteria, now), innerCondition)
 
 	innerOrder, outerOrder := chordExpression, "chord_meters"
 	if criteria.SortsByRating {
@@ -62,7 +62,7 @@ func BuildStatement(criteria Criteria, after *SortKey, rowCount int, now time.Ti
 		if !criteria.SortsByRating {
 			values = values[1:]
 		}
-		conditions = append(conditions, fmt.Sprintf("(%s, id) > (%s)", innerOrder, statement.bindValues(values...)))
+		conditions = append(conditions, fmt.Sprintf("(%s, id) > (%s)", innerOrder, statement.BindValues(values...)))
 	}
 
 	// Ordering the inner query by id would disable the KNN scan, so it keeps ties for the outer query to order.
@@ -71,18 +71,18 @@ func BuildStatement(criteria Criteria, after *SortKey, rowCount int, now time.Ti
 		WHERE status = 'approved' AND %s
 		ORDER BY %s FETCH FIRST %s ROWS WITH TIES
 	) AS candidates WHERE %s ORDER BY %s, id LIMIT %[6]s`,
-		placeColumns, ratingDeficitExpression, chordExpression, strings.Join(conditions, " AND "),
-		innerOrder, statement.bindValues(rowCount), outerCondition, outerOrder)
+		PlaceColumns, ratingDeficitExpression, chordExpression, strings.Join(conditions, " AND "),
+		innerOrder, statement.BindValues(rowCount), outerCondition, outerOrder)
 	return statement
 }
 
 // bindArea returns the conditions of the inner and the outer query for the bounds or the radius.
 func (s *Statement) bindArea(criteria Criteria) (innerCondition, outerCondition string) {
 	if bounds := criteria.Bounds; bounds != nil {
-		edges := s.bindValues(bounds.West, bounds.South, bounds.East, bounds.North)
+		edges := s.BindValues(bounds.West, bounds.South, bounds.East, bounds.North)
 		return "is_in_bounds(position, lat, lng, " + edges + ")", "true"
 	}
-	maxChord := s.bindValues(geo.GetChordMeters(float64(criteria.RadiusMeters)))
+	maxChord := s.BindValues(geo.GetChordMeters(float64(criteria.RadiusMeters)))
 	inBoundingCube := "position <@ cube_enlarge($1::cube, " + maxChord + ", 3)"
 	if criteria.SortsByRating {
 		return inBoundingCube + " AND " + chordExpression + " <= " + maxChord, "true"
@@ -91,18 +91,19 @@ func (s *Statement) bindArea(criteria Criteria) (innerCondition, outerCondition 
 	return inBoundingCube, "chord_meters <= " + maxChord
 }
 
-func (s *Statement) bindFilters(criteria Criteria, now time.Time) []string {
+// BindFilters returns the conditions for the text, the category and the open state.
+func (s *Statement) BindFilters(criteria Criteria, now time.Time) []string {
 	var conditions []string
 	if query := parseQuery(criteria.Text); len(query) > 0 {
 		if criteria.CategoryID != "" {
 			query = append(query, textnorm.Clause{criteria.CategoryID.GetSearchToken()})
 		}
-		conditions = append(conditions, "search_tokens @@ "+s.bindValues(query.String())+"::tsquery")
+		conditions = append(conditions, "search_tokens @@ "+s.BindValues(query.String())+"::tsquery")
 	} else if criteria.CategoryID != "" {
-		conditions = append(conditions, "category_id = "+s.bindValues(string(criteria.CategoryID)))
+		conditions = append(conditions, "category_id = "+s.BindValues(string(criteria.CategoryID)))
 	}
 	if criteria.IsOpenNow {
-		localTime := "(" + s.bindValues(now) + "::timestamptz AT TIME ZONE timezone)"
+		localTime := "(" + s.BindValues(now) + "::timestamptz AT TIME ZONE timezone)"
 		conditions = append(conditions,
 			"NOT isempty(open_minutes)", // Skips the time zone conversion for places without hours.
 			"open_minutes @> get_minute_of_week("+localTime+")",
@@ -111,8 +112,8 @@ func (s *Statement) bindFilters(criteria Criteria, now time.Time) []string {
 	return conditions
 }
 
-// bindValues appends values to Args and returns their comma-separated placeholders.
-func (s *Statement) bindValues(values ...any) string {
+// BindValues appends values to Args and returns their comma-separated placeholders.
+func (s *Statement) BindValues(values ...any) string {
 	placeholders := make([]string, len(values))
 	for index, value := range values {
 		s.Args = append(s.Args, value)
