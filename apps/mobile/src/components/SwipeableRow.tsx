@@ -1,8 +1,8 @@
 import { Icon, Text, Touchable } from '@dorobar/shared/components';
 import { useIsRightToLeft } from '@dorobar/shared/i18n';
 import { createThemedStyles } from '@dorobar/shared/theme';
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { PromptAction } from './PromptProvider';
 
@@ -17,6 +17,8 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps) {
   const styles = useStyles();
   const isRightToLeft = useIsRightToLeft();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeRow = () => swipeableRef.current?.close();
 
   const renderActions = () => (
     <View aria-hidden style={styles.actions}>
@@ -24,7 +26,7 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps) {
         <Touchable
           key={label}
           onPress={() => {
-            swipeableRef.current?.close();
+            closeRow();
             onPress();
           }}
           style={[styles.action, isDestructive && styles.destructive]}
@@ -41,13 +43,17 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps) {
   return (
     <Swipeable
       ref={swipeableRef}
+      testID="swipeable-row"
       renderLeftActions={isRightToLeft ? renderActions : undefined}
       renderRightActions={isRightToLeft ? undefined : renderActions}
       overshootLeft={false}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={styles.content}
     >
       {children}
+      {isOpen && <Pressable aria-hidden onPress={closeRow} style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }

@@ -64,7 +64,7 @@ export const account = {
     emptyTitle: 'Check in to start your diary.',
     emptyMessage: 'When you’re at a place, open its page and tap Check in.',
     review: 'Review',
-    shared: 'Shared',
+    shared: 'In the feed',
     menu: 'Options for {{name}}',
     hide: { shortLabel: 'Hide', label: 'Hide from the feed', done: 'Hidden from the feed.' },
     share: { shortLabel: 'Share', label: 'Share in the feed', done: 'Shared in the feed.' },

@@ -36,7 +36,7 @@ export const account: typeof english = {
   },
   switches: {
     sharesCheckIns: {
-      label: 'اعلام حضورهای جدید عمومی باشد',
+      label: 'نمایش اعلام حضورهای جدید',
       hint: 'در تازه‌های محله فقط مکان و روز می‌آید، نه ساعت. درمانگاه و داروخانه همیشه خصوصی می‌ماند.',
     },
     emailsUnreadMessages: {
@@ -69,7 +69,7 @@ export const account: typeof english = {
     emptyTitle: 'با اعلام حضور، دفترچه‌تان را شروع کنید.',
     emptyMessage: 'هر جا رفتید، صفحه‌اش را باز کنید و «اعلام حضور» را بزنید.',
     review: 'ثبت نظر',
-    shared: 'عمومی',
+    shared: 'در تازه‌های محله',
     menu: 'گزینه‌های {{name}}',
     hide: {
       shortLabel: 'پنهان',

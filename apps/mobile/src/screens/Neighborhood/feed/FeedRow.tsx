@@ -1,7 +1,7 @@
 import type { FeedItem } from '@dorobar/shared/api';
 import { Avatar, Stars, Text, Touchable } from '@dorobar/shared/components';
 import { isolateText, useFormatters } from '@dorobar/shared/format';
-import { useLanguage } from '@dorobar/shared/i18n';
+import { useIsRightToLeft, useLanguage } from '@dorobar/shared/i18n';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
@@ -17,13 +17,15 @@ export const FeedRow = memo(function FeedRow({ item }: { item: FeedItem }) {
   const { t } = useTranslation(['community', 'common']);
   const { formatDay, formatName, formatRelativeTime, joinDetails } = useFormatters();
   const openPlace = useOpenPlace();
+  // The headline starts with a name, whose script must not set the sentence's direction.
+  const writingDirection = useIsRightToLeft() ? 'rtl' : 'ltr';
   const { author, place, review } = item;
   return (
-    <View testID="feed-item" style={styles.row}>
+    <View style={styles.row}>
       <Touchable onPress={() => openPlace(place)} style={styles.summary}>
         <Avatar member={author} size={FEED_AVATAR_SIZE} />
         <View style={styles.content}>
-          <Text>
+          <Text style={{ writingDirection }}>
             <Trans
               t={t}
               i18nKey={`feed.headlines.${item.kind}`}
@@ -70,5 +72,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: AVATAR_GAP },
   content: { flex: 1 },
   review: { gap: 6, paddingTop: 6 },
-  photos: { marginStart: FEED_AVATAR_SIZE + AVATAR_GAP },
+  photos: { marginStart: FEED_AVATAR_SIZE + AVATAR_GAP, marginEnd: -SCREEN_MARGIN },
 });

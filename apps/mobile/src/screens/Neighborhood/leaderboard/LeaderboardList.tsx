@@ -1,9 +1,9 @@
 import { EmptyState, Skeleton, SkeletonBlock, SkeletonRows } from '@dorobar/shared/components';
-import { radii, SCREEN_MARGIN } from '@dorobar/shared/theme';
+import { createThemedStyles, radii, SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ExploreButton } from '../../../components/ExploreButton';
 import { PagedList } from '../../../components/PagedList';
 import { useBottomInset } from '../../../hooks/useBottomInset';
@@ -12,9 +12,8 @@ import { PodiumCard } from './PodiumCard';
 import { RANK_AVATAR_SIZE, RankRow } from './RankRow';
 import { useLeaderboard } from './useLeaderboard';
 
-const PINNED_ROW_MARGIN = 10;
-
 export function LeaderboardList({ neighborhoodId }: { neighborhoodId: string }) {
+  const styles = useStyles();
   const { t } = useTranslation('community');
   const bottomInset = useBottomInset();
   const { leaderboard, rowQuery } = useLeaderboard(neighborhoodId);
@@ -55,6 +54,7 @@ export function LeaderboardList({ neighborhoodId }: { neighborhoodId: string }) 
 }
 
 function LeaderboardSkeleton() {
+  const styles = useStyles();
   return (
     <View>
       <Skeleton style={styles.podiumSkeleton}>
@@ -65,7 +65,14 @@ function LeaderboardSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
-  pinned: { position: 'absolute', start: 0, end: 0, padding: PINNED_ROW_MARGIN },
+const useStyles = createThemedStyles(colors => ({
+  pinned: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    paddingHorizontal: 8,
+    paddingBottom: 8,
+    backgroundColor: colors.background,
+  },
   podiumSkeleton: { padding: SCREEN_MARGIN },
-});
+}));

@@ -5,11 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExploreButton } from '../../../components/ExploreButton';
 import { PagedList } from '../../../components/PagedList';
+import { api } from '../../../store/api';
 import { useListDiaryInfiniteQuery } from '../../../store/endpoints/diary';
+import { useAppDispatch } from '../../../store/hooks';
 import { DIARY_THUMBNAIL_SIZE, DiaryRow } from './DiaryRow';
 
 export function DiaryList({ header }: { header: ReactElement }) {
   const { t } = useTranslation('account');
+  const dispatch = useAppDispatch();
   const query = useListDiaryInfiniteQuery();
   const entries = flattenPages(query.currentData);
   return (
@@ -19,6 +22,7 @@ export function DiaryList({ header }: { header: ReactElement }) {
       renderItem={({ item, index }) => (
         <DiaryRow entry={item} isFirstOfDay={entries[index - 1]?.visitedOn !== item.visitedOn} />
       )}
+      onRefresh={() => dispatch(api.util.invalidateTags(['Account']))}
       ListHeaderComponent={header}
       skeleton={<SkeletonRows rowCount={4} imageSize={DIARY_THUMBNAIL_SIZE} />}
       emptyState={

@@ -1,6 +1,7 @@
 import type { DiaryEntry } from '@dorobar/shared/api';
 import {
   Chip,
+  Icon,
   IconButton,
   PlaceThumbnail,
   Stars,
@@ -10,6 +11,7 @@ import {
 import { useFormatters } from '@dorobar/shared/format';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
+import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,13 +55,19 @@ export const DiaryRow = memo(function DiaryRow({ entry, isFirstOfDay }: DiaryRow
               <Text variant="rowTitle" numberOfLines={2} isLabel>
                 {formatName(place)}
               </Text>
-              <Text variant="secondary" color="textMuted" isLabel>
-                {joinDetails(
-                  t(`common:categories.${place.categoryId}`),
-                  formatTime(entry.visitedAt),
-                  entry.isShared && t('diary.shared'),
+              <View style={styles.detailLine}>
+                <Text variant="secondary" color="textMuted" isLabel style={styles.details}>
+                  {joinDetails(
+                    t(`common:categories.${place.categoryId}`),
+                    formatTime(entry.visitedAt),
+                  )}
+                </Text>
+                {entry.isShared && (
+                  <View role="img" aria-label={t('diary.shared')}>
+                    <Icon icon={faEye} size={12} color="textMuted" />
+                  </View>
                 )}
-              </Text>
+              </View>
             </View>
           </Touchable>
           <EntryRating entry={entry} />
@@ -94,4 +102,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: SCREEN_MARGIN },
   place: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   texts: { flex: 1, paddingEnd: 4 },
+  detailLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  details: { flexShrink: 1 },
 });
