@@ -1,9 +1,9 @@
 import { inputLimits, type CategoryId, type PlaceDetail } from '@dorobar/shared/api';
 import { createTextSchema } from '@dorobar/shared/forms';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { categoryIds } from '@dorobar/shared/theme';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import type { Coordinates } from '../../services/location';
 
 export interface DetailsValues {
   name: string;
@@ -37,6 +37,11 @@ export function getDetailsValues(place: PlaceDetail): DetailsValues {
     categoryId: place.categoryId,
     location: { lat: place.lat, lng: place.lng },
     address: place.address,
-    phone: place.formattedPhone ?? '',
+    phone: getEditablePhone(place),
   };
+}
+
+/** The national number without spaces, whose groups a right-to-left input would reverse. */
+export function getEditablePhone({ formattedPhone = '' }: PlaceDetail): string {
+  return formattedPhone.replace(/\s/g, '');
 }

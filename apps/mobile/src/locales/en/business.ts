@@ -6,7 +6,6 @@ export const business = {
     nameEn: 'English name (optional)',
     category: 'Category',
     categoryRequired: 'Choose a category.',
-    location: 'Location',
     locationRequired: 'Set the pin on the map.',
     address: 'Address',
     addressPlaceholder: 'Street, alley and number',

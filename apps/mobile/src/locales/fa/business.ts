@@ -8,7 +8,6 @@ export const business: typeof english = {
     nameEn: 'نام انگلیسی (اختیاری)',
     category: 'دسته',
     categoryRequired: 'یک دسته انتخاب کنید.',
-    location: 'موقعیت',
     locationRequired: 'موقعیت را روی نقشه مشخص کنید.',
     address: 'نشانی',
     addressPlaceholder: 'خیابان، کوچه و پلاک',
@@ -18,7 +17,7 @@ export const business: typeof english = {
   hours: {
     title: 'ساعت کاری',
     hint: 'یک روز را وارد کنید، برای همهٔ روزها کپی کنید و بعد روزهای متفاوت را تغییر دهید.',
-    modes: { intervals: 'ساعت مشخص', allDay: 'شبانه‌روزی', closed: 'بسته' },
+    modes: { intervals: 'باز', allDay: 'شبانه‌روزی', closed: 'بسته' },
     opens: 'از ساعت',
     closes: 'تا ساعت',
     nextDay: '(روز بعد)',

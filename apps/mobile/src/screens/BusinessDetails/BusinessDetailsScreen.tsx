@@ -4,7 +4,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DetailsFields } from '../../components/business/DetailsFields';
-import { createDetailsSchema, getDetailsValues } from '../../components/business/detailsSchema';
+import {
+  createDetailsSchema,
+  getDetailsValues,
+  getEditablePhone,
+} from '../../components/business/detailsSchema';
 import { OwnerGate } from '../../components/business/PlaceGate';
 import { ModerationNotice } from '../../components/business/StatusNotice';
 import { useListingUpdate } from '../../components/business/useListingUpdate';
@@ -30,11 +34,11 @@ function DetailsForm({ place }: { place: PlaceDetail }) {
   const { saveChanges, saveLabel } = useListingUpdate(place, form);
 
   const submitForm = form.handleSubmit(({ location, phone, ...fields }) =>
-    // formattedPhone has no country code, so an unchanged number is sent as it is stored.
+    // The field has no country code, so an unchanged number is sent as it is stored.
     saveChanges({
       ...fields,
       ...location,
-      phone: phone === place.formattedPhone ? place.phone : phone,
+      phone: phone === getEditablePhone(place) ? place.phone : phone,
     }),
   );
 

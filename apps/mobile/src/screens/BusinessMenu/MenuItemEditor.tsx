@@ -1,9 +1,10 @@
 import type { MenuInput } from '@dorobar/shared/api';
 import { Button, Card } from '@dorobar/shared/components';
 import { FormTextField } from '@dorobar/shared/forms';
+import { createThemedStyles } from '@dorobar/shared/theme';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MenuValues } from './menuSchema';
 import { useTypedPrice } from './useTypedPrice';
 
@@ -23,6 +24,7 @@ export function MenuItemEditor({
   onDelete,
   onDone,
 }: MenuItemEditorProps) {
+  const styles = useStyles();
   const { t } = useTranslation(['manage', 'common']);
   const path = `menuItems.${index}` as const;
   const formattedPrice = useTypedPrice(useWatch({ control, name: `${path}.price` }));
@@ -66,9 +68,14 @@ export function MenuItemEditor({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 12, marginVertical: 12 },
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    gap: 12,
+    marginVertical: 12,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
   description: { minHeight: 72 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   done: { flexGrow: 1 },
-});
+}));

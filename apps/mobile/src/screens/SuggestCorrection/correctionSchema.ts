@@ -1,9 +1,9 @@
 import { inputLimits, type CorrectionKind } from '@dorobar/shared/api';
 import { createTextSchema } from '@dorobar/shared/forms';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { createHoursSchema, toOpeningHours, type DayDraft } from '@dorobar/shared/hours';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import type { Coordinates } from '../../services/location';
 
 export interface CorrectionValues {
   hours: DayDraft[];

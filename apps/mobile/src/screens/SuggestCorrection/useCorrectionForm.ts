@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
+import { getEditablePhone } from '../../components/business/detailsSchema';
 import { deriveIdempotencyKey } from '../../components/business/idempotencyKey';
 import { useInvalidSubmitHandler } from '../../components/business/useInvalidSubmitHandler';
 import { useSaveHandler } from '../../components/business/useSaveHandler';
@@ -20,7 +21,7 @@ export function useCorrectionForm(place: PlaceDetail, kind: CorrectionKind | und
   const [createCorrection] = useCreateCorrectionMutation();
   const currentValues: CorrectionValues = {
     hours: createHoursDraft(place.hours),
-    phone: place.formattedPhone ?? '',
+    phone: getEditablePhone(place),
     name: formatName(place),
     location: { lat: place.lat, lng: place.lng },
     note: '',

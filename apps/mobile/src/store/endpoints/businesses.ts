@@ -9,8 +9,8 @@ import {
   type Place,
   type PlaceDetail,
 } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
 import type { Dispatch } from '@reduxjs/toolkit';
-import type { Coordinates } from '../../services/location';
 import { api } from '../api';
 import { placesApi } from './places';
 
