@@ -60,19 +60,18 @@ export function OpenLayersMap({
 
   useImperativeHandle(ref, () => ({
     moveCamera: ({ lat, lng }, zoom) =>
-      map
-        .getView()
-        .animate({
-          center: fromLonLat([lng, lat]),
-          zoom: zoom && zoom + ZOOM_OFFSET,
-          duration: CAMERA_ANIMATION_MS,
-        }),
+      map.getView().animate({
+        center: fromLonLat([lng, lat]),
+        zoom: zoom && zoom + ZOOM_OFFSET,
+        duration: CAMERA_ANIMATION_MS,
+      }),
   }));
 
   return (
-    <div dir="ltr" style={{ position: 'absolute', inset: 0, background: colors.mapBackground }}>
+    <div style={{ position: 'absolute', inset: 0, background: colors.mapBackground }}>
       <div
         ref={targetRef}
+        dir="ltr"
         data-testid="map"
         style={{ height: '100%', touchAction: 'none', userSelect: 'none' }}
       />

@@ -27,7 +27,6 @@ export const place = {
   menu: {
     updated: 'Updated {{time}}',
     showAll: 'Show all {{total}} items',
-    showFewer: 'Show fewer',
   },
   claim: {
     title: 'Is this your business?',

@@ -29,7 +29,6 @@ export const place: typeof english = {
   menu: {
     updated: 'به‌روزرسانی: {{time}}',
     showAll: 'نمایش همهٔ {{total}} مورد',
-    showFewer: 'نمایش کمتر',
   },
   claim: {
     title: 'این کسب‌وکار مال شماست؟',

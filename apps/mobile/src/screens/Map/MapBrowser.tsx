@@ -10,6 +10,7 @@ import { CategoryChips } from '../../components/CategoryChips';
 import { RecenterButton } from '../../components/RecenterButton';
 import { Screen } from '../../components/Screen';
 import { sheetAppearance } from '../../components/Sheet';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { Coordinates } from '../../services/location';
 import type { MapViewProps } from '../../services/map';
@@ -81,6 +82,7 @@ export function MapBrowser({ MapView, origin }: MapBrowserProps) {
           onTileError={tiles.reportFailure}
         />
       </Animated.View>
+      <StatusBarScrim color="background" opacity={0.95} />
       <View style={[styles.overlay, { top: filterTop }]}>
         <CategoryChips selectedId={places.category} onSelect={selectCategory} isFloating />
         <MapNotice

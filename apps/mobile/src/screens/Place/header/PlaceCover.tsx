@@ -1,16 +1,13 @@
 import type { Place, PlaceDetail } from '@dorobar/shared/api';
-import { useTheme } from '@dorobar/shared/theme';
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { PhotoImage } from '../../../components/PhotoImage';
-import { HEADER_HEIGHT } from '../../../components/ScreenHeader';
+import { StatusBarScrim } from '../../../components/StatusBarScrim';
 import { CategoryCover } from './CategoryCover';
 import { PhotoPager } from './PhotoPager';
 
 const PHOTO_COVER_HEIGHT = 224;
-export const CATEGORY_COVER_HEIGHT = 156;
+const CATEGORY_COVER_HEIGHT = 156;
 
 function hasPhotos(place: Place | PlaceDetail): place is PlaceDetail {
   return 'photos' in place && place.photos.length > 0;
@@ -37,30 +34,7 @@ export function PlaceCover({ place }: { place: Place }) {
   return (
     <View style={{ height: top + getCoverHeight(place) }}>
       {photo || <CategoryCover categoryId={place.categoryId} />}
-      {photo && <StatusBarScrim height={top + HEADER_HEIGHT} />}
+      {photo && <StatusBarScrim color="backdrop" opacity={0.45} />}
     </View>
   );
 }
-
-/** Keeps the light status bar readable on a bright photo. */
-function StatusBarScrim({ height }: { height: number }) {
-  const { colors } = useTheme();
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={styles.scrim}>
-      <Svg width="100%" height={height}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.backdrop} stopOpacity={0.5} />
-            <Stop offset="1" stopColor={colors.backdrop} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  scrim: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
-});

@@ -31,12 +31,12 @@ export function MenuSection({ place: { menuItems, menuUpdatedAt } }: { place: Pl
           </View>
         ))}
       </View>
-      {menuItems.length > COLLAPSED_ITEM_COUNT && (
+      {menuItems.length > visibleItems.length && (
         <Button
-          label={isExpanded ? t('menu.showFewer') : t('menu.showAll', { total: menuItems.length })}
+          label={t('menu.showAll', { total: menuItems.length })}
           variant="plain"
           isCompact
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setIsExpanded(true)}
         />
       )}
     </>

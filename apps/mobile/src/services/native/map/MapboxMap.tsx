@@ -10,7 +10,6 @@ import { MarkerLayers } from './MarkerLayers';
 
 const CAMERA_IDLE_MS = 150;
 const ORNAMENT_MARGIN = 8;
-const LOGO_WIDTH = 88;
 
 const styleUrls = {
   light: 'mapbox://styles/mapbox/light-v11',
@@ -75,8 +74,9 @@ export function MapboxMap({
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}
+      // Mapbox reads left and right as start and end.
       logoPosition={{ bottom, left: ORNAMENT_MARGIN }}
-      attributionPosition={{ bottom, left: ORNAMENT_MARGIN + LOGO_WIDTH }}
+      attributionPosition={{ bottom, right: ORNAMENT_MARGIN }}
       onCameraChanged={reportViewport}
       onMapIdle={reportViewport}
       onPress={onBackgroundPress}
