@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { apiUrl, previewUrl, testPortOffset } from './e2e/support/addresses';
+import { apiUrl, consoleUrl, previewUrl, testPortOffset } from './e2e/support/addresses';
 import { getChromiumOptions } from './scripts/chromium.mts';
 
 /** Covers a cold build of the Go server on a small machine. */
@@ -50,5 +50,6 @@ export default defineConfig({
       url: previewUrl,
       command: serveBuild('apps/mobile/dev/preview/vite.config.mts'),
     },
+    { ...serverOptions, url: consoleUrl, command: serveBuild('apps/console/vite.config.mts') },
   ],
 });

@@ -108,6 +108,7 @@ mark {
   gap: 10px;
   padding-block: 8px 16px;
   background: var(--background);
+  box-shadow: 0 -6px 6px var(--background);
 }
 
 .full-photo {

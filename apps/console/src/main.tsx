@@ -21,7 +21,8 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       <LanguageProvider i18n={i18n}>
         <ThemeProvider preference="system">
           <Document>
-            <RouterProvider router={router} />
+            {/* A pulsing skeleton renders on every frame, which would keep restarting a transition. */}
+<RouterProvider router={router} useTransitions={false} />
           </Document>
         </ThemeProvider>
       </LanguageProvider>

@@ -28,6 +28,7 @@ export class FakeFailure {
   constructor(
     readonly status: number,
     readonly body: Partial<ErrorResponse> = {},
+    readonly headers: Record<string, string> = {},
   ) {}
 }
 
@@ -66,6 +67,7 @@ export function createFakeApi() {
       : new AxiosError('Request failed', undefined, config, null, {
           ...response,
           status: reply.status,
+          headers: reply.headers,
           data: reply.body,
         });
   };

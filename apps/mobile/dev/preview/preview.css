@@ -90,3 +90,8 @@ body {
   letter-spacing: 4px;
   user-select: all;
 }
+
+/* Swipeable positions its actions by I18nManager.isRTL, which is always false in react-native-web. */
+[dir='rtl'] [data-testid='swipeable-row'] > * > :not(:last-child) {
+  direction: ltr;
+}

@@ -24,8 +24,7 @@ export function useLiveUpdates() {
     if (!token || !isOnline) {
       return;
     }
-    // The account's 401 ends the session. Ending it here would abort the sign-out or the
-    // account deletion that made the server close the socket.
+    // The refetch gets a 401, which ends the session as it does for any other request.
     const checkSession = () => dispatch(api.util.invalidateTags(['Account']));
     const unsubscribe = socket.subscribe(event => dispatch(handleServerEvent(event)));
     socket.connect(token, checkSession);

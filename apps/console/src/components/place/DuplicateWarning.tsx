@@ -1,6 +1,7 @@
 import type { Place } from '@dorobar/shared/api';
 import { Banner, Text } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { Columns } from '../Columns';
 import { Dialog } from '../Dialog';
 import { Panel } from '../Panel';
 import { PlaceLinkRow, PlaceListingRows } from './PlaceRows';
-import { getDistanceMeters } from './projection';
 
 export function DuplicateWarning({ place, duplicate }: { place: Place; duplicate: Place }) {
   const { t } = useTranslation('console');

@@ -1,6 +1,7 @@
 import type { CategoryId, Place } from '@dorobar/shared/api';
 import { Skeleton, Text } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import { getDistanceMeters, type Coordinates } from '@dorobar/shared/geo';
 import { categoryAppearances, createThemedStyles, radii, useTheme } from '@dorobar/shared/theme';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,10 +10,8 @@ import { ErrorBanner } from '../ErrorBanner';
 import {
   createProjection,
   getCenter,
-  getDistanceMeters,
   MAP_HEIGHT,
   MAP_WIDTH,
-  type Coordinates,
 } from './projection';
 
 interface NeighborhoodMapProps {

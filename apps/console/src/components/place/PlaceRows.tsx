@@ -1,5 +1,6 @@
 import type { Place, PlaceDetail } from '@dorobar/shared/api';
 import { useFormatters } from '@dorobar/shared/format';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { categoryAppearances } from '@dorobar/shared/theme';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
@@ -9,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { getPlacePath } from '../../sections';
 import { DetailRow } from '../DetailRow';
 import { TextLink } from '../TextLink';
-import type { Coordinates } from './projection';
 import { summarizeHours } from './summarizeHours';
 
 interface PlaceListingRowsProps {

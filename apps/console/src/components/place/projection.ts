@@ -1,6 +1,5 @@
-import type { NeighborhoodDetail, Place } from '@dorobar/shared/api';
-
-export type Coordinates = Pick<Place, 'lat' | 'lng'>;
+import type { NeighborhoodDetail } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
 
 export const MAP_WIDTH = 320;
 export const MAP_HEIGHT = 240;
@@ -14,11 +13,6 @@ function getOffsetMeters(origin: Coordinates, { lat, lng }: Coordinates) {
     x: (lng - origin.lng) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
     y: (origin.lat - lat) * METERS_PER_DEGREE,
   };
-}
-
-export function getDistanceMeters(first: Coordinates, second: Coordinates) {
-  const { x, y } = getOffsetMeters(first, second);
-  return Math.hypot(x, y);
 }
 
 export function getCenter({ centerLat, centerLng }: NeighborhoodDetail): Coordinates {

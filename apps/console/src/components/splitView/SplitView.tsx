@@ -35,7 +35,11 @@ export function SplitView<Item>(props: ListProps<Item> & DetailProps<Item>) {
   const selection = useListSelection(props);
   const { items, selectedId, selectedIndex, selectItem } = selection;
   const isListHidden = !hasTwoPanes && !!selectedId;
-  const focusDetail = () => detailRef.current?.focus();
+
+  function focusDetail() {
+ detailRef.current?.focus();
+ detailRef.current?.scrollTo({ top: 0 });
+}
 
   useEffect(() => {
     (isListHidden ? detailRef : listRef).current?.focus();

@@ -1,5 +1,5 @@
 import { flattenPages, type Page } from '@dorobar/shared/api';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useLocation, useNavigate, useParams } from 'react-router';
 import type { SectionName } from '../../sections';
 
@@ -45,12 +45,10 @@ export function useListSelection<Item>({ section, query, getId }: ListSelectionO
   }
 
   /** Selects the next item, and hides the current one until the list is refetched without it. */
-  function removeSelectedItem() {
+  async function removeSelectedItem() {
     const nextItem = items[selectedIndex + 1] ?? items[selectedIndex - 1];
-    startTransition(async () => {
-      setRemovedItems([...removedItems, ...items.filter(item => getId(item) === selectedId)]);
       await navigate(getPath(nextItem), { replace: true });
-    });
+      setRemovedItems([...removedItems, ...items.filter(item => getId(item) === selectedId)]);
   }
 
   return { items, selectedId, selectedIndex, getId, getPath, selectItem, removeSelectedItem };

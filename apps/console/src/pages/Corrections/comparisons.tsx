@@ -1,13 +1,13 @@
 import type { Correction, CorrectionKind } from '@dorobar/shared/api';
 import { Text } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '../../components/Columns';
 import { Panel } from '../../components/Panel';
 import { NeighborhoodMap } from '../../components/place/NeighborhoodMap';
 import { StreetMapLink } from '../../components/place/PlaceRows';
-import { getDistanceMeters } from '../../components/place/projection';
 import { CharacterDifference, HoursDifference, WordDifference } from './differences';
 
 export const comparisonsByKind: Record<CorrectionKind, ComponentType<Correction>> = {

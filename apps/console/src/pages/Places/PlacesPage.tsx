@@ -13,7 +13,7 @@ const STATUSES: PlaceStatus[] = ['approved', 'pending', 'rejected', 'hidden'];
 
 export function PlacesPage() {
   const { t } = useTranslation(['console', 'common']);
-  const { formatName, joinDetails } = useFormatters();
+  const { formatName } = useFormatters();
   const query = api.useSearchModerationPlacesInfiniteQuery(useListFilters(STATUSES));
   const statusOptions = STATUSES.map(value => ({
     value,
@@ -34,10 +34,7 @@ export function PlacesPage() {
       renderRow={place => (
         <PlaceListRow
           place={place}
-          subtitle={joinDetails(
-            t(`common:categories.${place.categoryId}`),
-            formatName(place.neighborhood),
-          )}
+          subtitle={formatName(place.neighborhood)}
           trailing={place.status !== 'approved' && <PlaceStatusBadge status={place.status} />}
         />
       )}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { FakeFailure } from '../../../dev/fakes/api';
 import { buildMember, buildPage, buildPhoto, buildReview } from '../../../dev/testing/fixtures';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -196,6 +197,10 @@ describe('a report', () => {
 });
 
 describe('the photo viewer', () => {
+  // react-native-zoom-toolkit passes dependency arrays, which Reanimated ignores with a warning.
+  beforeAll(() => configureReanimatedLogger({ level: ReanimatedLogLevel.error }));
+  afterAll(() => configureReanimatedLogger({ level: ReanimatedLogLevel.warn }));
+
   it('shows and reports the first of five photos in Persian', async () => {
     const photos = buildPhotos(5);
     const { api } = await openScreen('Place', {

@@ -1,4 +1,5 @@
-import { Button } from '@dorobar/shared/components';
+import { Button, Text } from '@dorobar/shared/components';
+import { useErrorMessage } from '@dorobar/shared/i18n';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePrompts } from '../../components/PromptProvider';
@@ -15,6 +16,7 @@ interface FailedMessageActionsProps {
 export function FailedMessageActions({ item, onEdit }: FailedMessageActionsProps) {
   const { t } = useTranslation(['common', 'messaging']);
   const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
   const { confirm } = usePrompts();
 
   function confirmDiscard() {
@@ -28,21 +30,32 @@ export function FailedMessageActions({ item, onEdit }: FailedMessageActionsProps
   }
 
   return (
-    <View style={styles.actions}>
-      <Button label={t('actions.discard')} variant="plain" isCompact onPress={confirmDiscard} />
-      {onEdit && (
-        <Button label={t('actions.edit')} variant="plain" isCompact onPress={() => onEdit(item)} />
-      )}
-      <Button
-        label={t('actions.retry')}
-        variant="secondary"
-        isCompact
-        onPress={() => dispatch(itemRetried(item.id))}
-      />
-    </View>
+    <>
+      <Text role="alert" variant="caption" color="textMuted" align="end" style={styles.reason}>
+        {getErrorMessage(item.error)}
+      </Text>
+      <View style={styles.actions}>
+        <Button label={t('actions.discard')} variant="plain" isCompact onPress={confirmDiscard} />
+        {onEdit && (
+          <Button
+            label={t('actions.edit')}
+            variant="plain"
+            isCompact
+            onPress={() => onEdit(item)}
+          />
+        )}
+        <Button
+          label={t('actions.retry')}
+          variant="secondary"
+          isCompact
+          onPress={() => dispatch(itemRetried(item.id))}
+        />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  reason: { maxWidth: '85%', paddingHorizontal: 4, paddingBottom: 4 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4 },
 });

@@ -22,16 +22,17 @@ interface MessageListProps extends MessageActions {
 }
 
 export function MessageList({ ref, messages, isRefused, ...actions }: MessageListProps) {
-  const { entries, isLoading, hasFailed, hasOlderPage, fetchOlderPage, retryFetch } = messages;
+  const { entries, isLoading, hasOlderPage, fetchOlderPage, retryFetch } = messages;
   const { t } = useTranslation(['messaging', 'common']);
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const canRetry = retryFetch !== undefined && isOnline && !isRefused;
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
 
   if (isLoading) {
     return <ConversationSkeleton />;
   }
-  if (entries.length === 0 && !hasFailed && !isRefused) {
+  if (entries.length === 0 && !canRetry && !isRefused) {
     return (
       <ScrollView contentContainerStyle={styles.emptyContent}>
         <EmptyState
@@ -44,7 +45,7 @@ export function MessageList({ ref, messages, isRefused, ...actions }: MessageLis
   }
   return (
     <View style={styles.container}>
-      {hasFailed && isOnline && !isRefused && (
+      {canRetry && (
         <Banner
           icon={faTriangleExclamation}
           message={t('conversation.loadFailed')}
@@ -61,7 +62,7 @@ export function MessageList({ ref, messages, isRefused, ...actions }: MessageLis
         keyExtractor={entry => entry.rowId}
         renderItem={({ item }) => <MessageRow {...item} {...actions} />}
         ListFooterComponent={
-          hasOlderPage && !hasFailed ? (
+          hasOlderPage ? (
             <ActivityIndicator
               aria-label={t('common:loading')}
               color={colors.textMuted}

@@ -1,6 +1,5 @@
 import { Icon, Text, type IconDefinition } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
-import { useErrorMessage } from '@dorobar/shared/i18n';
 import type { ColorName } from '@dorobar/shared/theme';
 import { faClock } from '@fortawesome/free-regular-svg-icons/faClock';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
@@ -15,12 +14,10 @@ import type { MessageEntry } from './types';
 export function MessageStatus({ rowId, createdAt, isLastSent, queuedMessage }: MessageEntry) {
   const { t } = useTranslation('messaging');
   const { formatTime, joinDetails } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const isSending = useAppSelector(state => selectTransferProgress(state, rowId) !== undefined);
 
   if (queuedMessage?.error) {
-    const label = joinDetails(t('delivery.failed'), getErrorMessage(queuedMessage.error));
-    return <StatusLine icon={faCircleExclamation} color="danger" label={label} />;
+    return <StatusLine icon={faCircleExclamation} color="danger" label={t('delivery.failed')} />;
   }
   if (queuedMessage) {
     return (

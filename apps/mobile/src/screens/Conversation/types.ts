@@ -10,6 +10,8 @@ export interface Conversation extends ConversationTarget {
   isBlocked: boolean;
   /** True until the first request for the thread has ended. */
   isResolving: boolean;
+  /** Set while the thread is unknown because its request failed. */
+  refetchThread?: () => void;
   /** Set when the server refuses the thread, such as for a place that is no longer listed. */
   refusalError?: ApiError;
 }

@@ -29,6 +29,7 @@ export function useConversation(userId: string, params: ConversationParams) {
     lastMessage: thread?.lastMessage,
     isBlocked: thread?.isBlocked ?? false,
     isResolving: !thread && !error,
+    refetchThread: !thread && error ? refetch : undefined,
     refusalError: isRefused ? error : undefined,
   };
   return { conversation, error, refetch };

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useAppNavigation } from '../../navigation/types';
 import { getReportableId } from './messageEntries';
 import type { MessageEntry } from './types';
@@ -9,6 +10,7 @@ export type MessageReport = ReturnType<typeof useMessageReport>;
 export function useMessageReport(entries: MessageEntry[]) {
   const navigation = useAppNavigation();
   const [isSelecting, setIsSelecting] = useState(false);
+  useBackHandler(isSelecting, () => setIsSelecting(false));
 
   const reportMessage = useCallback(
     (targetId: string) => {

@@ -11,14 +11,8 @@ import type { Conversation } from './types';
 
 export type Messages = ReturnType<typeof useMessages>;
 
-export function useMessages({
-  userId,
-  threadId,
-  place,
-  role,
-  lastMessage,
-  isResolving,
-}: Conversation) {
+export function useMessages(conversation: Conversation) {
+  const { userId, threadId, place, role, lastMessage, isResolving, refetchThread } = conversation;
   const query = useListMessagesInfiniteQuery(threadId ?? skipToken);
   const liveMessages = useAppSelector(selectLiveMessages);
   const queuedMessages = useAppSelector(selectQueuedMessages);
@@ -48,6 +42,7 @@ export function useMessages({
     }
   }, [canFetchOlderPage, fetchNextPage, isOlderPageRequested]);
 
+  const refetchMessages = query.isFetchNextPageError ? fetchNextPage : query.refetch;
   const isFirstPagePending = isResolving || (threadId !== undefined && !pages && !query.error);
   return {
     entries,
@@ -55,10 +50,10 @@ export function useMessages({
     isLoading:
       isFirstPagePending &&
       entries.every(({ messageId }) => messageId && messageId === lastMessage?.id),
-    hasFailed,
-    hasOlderPage: query.hasNextPage,
+    hasOlderPage: query.hasNextPage && !hasFailed,
     fetchedAt: query.fulfilledTimeStamp,
     fetchOlderPage: () => setIsOlderPageRequested(true),
-    retryFetch: query.isFetchNextPageError ? query.fetchNextPage : query.refetch,
+    /** Set after a failed request, which it repeats. */
+    retryFetch: hasFailed ? refetchMessages : refetchThread,
   };
 }

@@ -36,7 +36,7 @@ export function PhotoGallery({
     }
   }, [index]);
 
-  // Gallery keeps calling the onIndexChange of its first render, which knows no later page.
+  // Gallery omits onIndexChange from its dependencies, so it can call one that lacks later pages.
   const latestOnIndexChange = useRef(onIndexChange);
   useEffect(() => {
     latestOnIndexChange.current = onIndexChange;
