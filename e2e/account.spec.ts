@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { User } from '@dorobar/shared/api';
 import type { Page } from '@playwright/test';
-import { getVisibleText } from './support/preview';
+import { randomUUID } from 'node:crypto';
+import { getVisibleText } from './support/locators';
 import { callApi } from './support/server';
 import { expect, test } from './support/test';
 

@@ -1,6 +1,7 @@
 import type { Correction, PlaceDetail } from '@dorobar/shared/api';
 import type { Page } from '@playwright/test';
-import { getVisibleText, listDeviceEvents } from './support/preview';
+import { getVisibleText } from './support/locators';
+import { listDeviceEvents } from './support/preview';
 import { callApi, repeatDaily } from './support/server';
 import { test as baseTest, expect } from './support/test';
 

@@ -1,23 +1,24 @@
 import type { Claim, Correction } from '@dorobar/shared/api';
+import type { Page } from '@playwright/test';
+import { listSeriousViolations } from './support/accessibility';
 import { consoleUrl } from './support/addresses';
 import {
   activateByKeyboard,
-  clickButtons,
+  expect,
+  getDetailPane,
+  pressKeyUntilFocused,
+  test,
+} from './support/console';
+import {
   createRegistration,
   createReview,
   createUniqueName,
-  expect,
   fetchPlace,
-  getButton,
-  getDetailPane,
-  listSeriousViolations,
-  pressKeyUntilFocused,
   searchPlaceNames,
-  test,
   uploadPlacePhoto,
-} from './support/console';
+} from './support/content';
+import { clickButtons, getButton } from './support/locators';
 import { callApi, repeatDaily, type TestArea } from './support/server';
-import type { Page } from '@playwright/test';
 
 const SPAM_TEXT = 'Visit my shop for cheap watches, open all week.';
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getVisibleText, updateDevice } from './support/preview';
+import { getButton, getVisibleText } from './support/locators';
+import { updateDevice } from './support/preview';
 import { callApi, repeatDaily, type TestArea } from './support/server';
 import { expect, test } from './support/test';
 
@@ -122,7 +123,7 @@ test('offers recent searches and viewed places in the empty field', async ({ are
 
   await page.getByRole('searchbox').clear();
 
-  await expect(page.getByRole('button', { name: 'juniper', exact: true })).toBeVisible();
+  await expect(getButton(page, 'juniper')).toBeVisible();
   await page.getByRole('button', { name: 'Juniper Cafe' }).click();
   await expect(page).toHaveURL(`/places/${place.id}`);
 });
@@ -133,12 +134,12 @@ test('a saved place is readable after an offline restart', async ({ area, openAp
   const page = await openApp({ session: await area.createMember(), path: `/places/${place.id}` });
   await page.getByRole('button', { name: 'Save place' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Saved places', exact: true }).click();
+  await getButton(page, 'Saved places').click();
   await expect(page.getByRole('button', { name: 'Remove Corner Cafe' })).toBeVisible();
 
   await updateDevice(page, { isOnline: false });
   await page.goto('/');
-  await page.getByRole('button', { name: 'Saved places', exact: true }).click();
+  await getButton(page, 'Saved places').click();
 
   await expect(page.getByRole('button', { name: 'Remove Corner Cafe' })).toBeVisible();
   await expect(getVisibleText(page, /You’re offline/)).toBeVisible();

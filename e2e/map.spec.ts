@@ -1,4 +1,5 @@
-import { getVisibleText, updateDevice } from './support/preview';
+import { getVisibleText } from './support/locators';
+import { updateDevice } from './support/preview';
 import { callApi } from './support/server';
 import { expect, test } from './support/test';
 

@@ -1,6 +1,7 @@
 import type { MessageList, Thread, UnreadSummary } from '@dorobar/shared/api';
 import type { Page } from '@playwright/test';
-import { getVisibleText, listDeviceEvents, updateDevice } from './support/preview';
+import { getButton, getVisibleText } from './support/locators';
+import { listDeviceEvents, updateDevice } from './support/preview';
 import { callApi, type TestArea } from './support/server';
 import { expect, test } from './support/test';
 
@@ -25,7 +26,7 @@ async function createThread(area: TestArea, bodies = ['Welcome!']) {
 /** Returns the message's row. */
 async function sendMessage(page: Page, body: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(body);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, 'Send').click();
   return getMessageRow(page, body);
 }
 

@@ -1,4 +1,5 @@
 import type { Session } from '@dorobar/shared/api';
+import { clickTab } from './support/locators';
 import { callApi, type TestArea } from './support/server';
 import { expect, test } from './support/test';
 
@@ -24,7 +25,7 @@ test('acceptance 11: the leaderboard orders 30 before 10 and pins the own row', 
   await createReviews(area, await area.createMember({ displayName: 'Sara' }), 3);
   const page = await openApp({ session, path: '/neighborhood' });
 
-  await page.getByRole('tab', { name: 'Leaderboard' }).click();
+  await clickTab(page, 'Leaderboard');
 
   await expect(page.getByTestId('leaderboard-entry')).toContainText([
     /1\s*Sara\s*30 points/,

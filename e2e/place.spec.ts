@@ -1,5 +1,6 @@
 import type { DiaryEntryList, Session } from '@dorobar/shared/api';
-import { getVisibleText, listDeviceEvents } from './support/preview';
+import { clickTab, getVisibleText } from './support/locators';
+import { listDeviceEvents } from './support/preview';
 import { callApi } from './support/server';
 import { expect, test } from './support/test';
 
@@ -81,7 +82,7 @@ test('the tabs scroll to a section and follow the scroll', async ({ area, openAp
   const page = await openApp({ path: `/places/${place.id}` });
   const selectedTab = page.getByRole('tab', { selected: true });
 
-  await page.getByRole('tab', { name: 'Photos' }).click();
+  await clickTab(page, 'Photos');
 
   await expect(selectedTab).toHaveText('Photos');
   await expect(selectedTab).toBeInViewport();

@@ -1,11 +1,7 @@
+import { listSeriousViolations } from './support/accessibility';
 import { apiUrl } from './support/addresses';
-import {
-  createReview,
-  expect,
-  listSeriousViolations,
-  test,
-  uploadPlacePhoto,
-} from './support/console';
+import { expect, test } from './support/console';
+import { createReview, uploadPlacePhoto } from './support/content';
 import { callApi, repeatDaily, type TestArea } from './support/server';
 
 const REVIEW_TEXT = 'Generous portions and quick service.';

@@ -1,6 +1,7 @@
-import type { PlaceDetail, Session } from '@dorobar/shared/api';
+import type { Session } from '@dorobar/shared/api';
 import type { Page } from '@playwright/test';
-import { getVisibleText } from './support/preview';
+import { fetchPlace } from './support/content';
+import { clickTab, getButton, getVisibleText } from './support/locators';
 import { callApi } from './support/server';
 import { expect, test } from './support/test';
 
@@ -28,9 +29,6 @@ const persian: typeof english = {
   secondPhoto: 'عکس ۲ از ۲',
 };
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getPlace = (placeId: string) => callApi<PlaceDetail>('GET', `/places/${placeId}`);
-
 /** A PNG file cut from a screenshot. */
 async function createImageFile(page: Page, height: number) {
   const buffer = await page.screenshot({ clip: { x: 0, y: 0, width: 300, height } });
@@ -54,7 +52,7 @@ async function postReview(page: Page, labels = english) {
 
 async function openProfile(page: Page) {
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await clickTab(page, 'Profile');
 }
 
 test('acceptance 4: a 4-star review of 30 characters with 2 photos earns 20 points', async ({
@@ -70,7 +68,7 @@ test('acceptance 4: a 4-star review of 30 characters with 2 photos earns 20 poin
 
   await expect(page.getByTestId('review')).toContainText(english.reviewText);
   await expect(page.getByTestId('rating-overview')).toContainText('1 review');
-  expect(await getPlace(place.id)).toMatchObject({
+  expect(await fetchPlace(place.id)).toMatchObject({
     ratingAvg: 4,
     ratingCount: place.ratingCount + 1,
   });
@@ -85,7 +83,7 @@ test('acceptance 5: deleting the review removes it, its photos and its points', 
   const place = await area.createPlace({ name: 'Review Cafe' });
   const page = await openApp({ session: await area.createMember(), path: `/places/${place.id}` });
   await postReview(page);
-  const { photos } = await getPlace(place.id);
+  const { photos } = await fetchPlace(place.id);
 
   await getButton(page, 'Options for the review by Test Member').click();
   await getButton(page, 'Delete').click();

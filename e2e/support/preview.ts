@@ -43,8 +43,3 @@ export function updateDevice(page: Page, settings: Partial<DeviceSettings>) {
 export function listDeviceEvents(page: Page, kind: DeviceEvent['kind']) {
   return page.evaluate(eventKind => window.previewDevice.listEvents(eventKind), kind);
 }
-
-/** Screens below the top one stay in the document, hidden, so text must be filtered by visibility. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}

@@ -13,6 +13,8 @@ interface AppOptions {
   device?: Partial<DeviceSettings>;
   /** A deep link's path, such as /places/ID. */
   path?: string;
+  /** Runs before the app loads. */
+  preparePage?: (page: Page) => Promise<void>;
 }
 
 interface Fixtures {
@@ -37,7 +39,7 @@ export const test = baseTest.extend<Fixtures>({
   openApp: async ({ browser, area }, use) => {
     const contexts: BrowserContext[] = [];
     const consoleErrors: string[] = [];
-    await use(async ({ session, device, path = '/' } = {}) => {
+    await use(async ({ session, device, path = '/', preparePage } = {}) => {
       const settings = { position: { ...area.center, accuracyMeters: 10 }, ...device };
       const context = await browser.newContext({
         storageState: buildStorageState(previewUrl, settings, session),
@@ -45,6 +47,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       collectConsoleErrors(page, consoleErrors);
+      await preparePage?.(page);
       await page.goto(path);
       return page;
     });

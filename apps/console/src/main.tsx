@@ -5,15 +5,11 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Provider } from 'react-redux';
 import { RouterProvider } from 'react-router/dom';
-import { z } from 'zod';
 import './global.css';
 import { i18n } from './locales';
 import { router } from './router';
 import { Document } from './shell/Document';
 import { store } from './store';
-
-// The Content-Security-Policy forbids the code generation that zod otherwise attempts.
-z.config({ jitless: true });
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
@@ -22,7 +18,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
         <ThemeProvider preference="system">
           <Document>
             {/* A pulsing skeleton renders on every frame, which would keep restarting a transition. */}
-<RouterProvider router={router} useTransitions={false} />
+            <RouterProvider router={router} useTransitions={false} />
           </Document>
         </ThemeProvider>
       </LanguageProvider>

@@ -1,5 +1,6 @@
 import type { CategoryId } from '@dorobar/shared/api';
 import { Badge, Button, Text, Touchable } from '@dorobar/shared/components';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { createThemedStyles, radii } from '@dorobar/shared/theme';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
@@ -11,7 +12,6 @@ import { useCurrentUser } from '../hooks/useCurrentUser';
 import { usePositionRequest } from '../hooks/usePositionRequest';
 import { useSearchOrigin } from '../hooks/useSearchOrigin';
 import { useServices } from '../services';
-import type { Coordinates } from '../services/location';
 import { zoomLevels } from '../services/map';
 import { CenterPin } from './locationField/CenterPin';
 import { LocationPickerSheet } from './locationField/LocationPickerSheet';

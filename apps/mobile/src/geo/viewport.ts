@@ -1,4 +1,4 @@
-import type { Coordinates } from '../services/location';
+import type { Coordinates } from '@dorobar/shared/geo';
 import type { MapBounds, MapCamera, MapViewport } from '../services/map';
 
 /** The viewport of a square map that is two tiles wide. */

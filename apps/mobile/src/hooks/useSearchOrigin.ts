@@ -1,6 +1,6 @@
 import type { Neighborhood } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { shallowEqual } from 'react-redux';
-import type { Coordinates } from '../services/location';
 import { useAppSelector } from '../store/hooks';
 import {
   selectDeviceNeighborhood,

@@ -12,12 +12,7 @@ export function useToast() {
       showInfo: (message: string) => void dispatch(toastShown({ kind: 'info', message })),
       /** Takes a failed request's error, or text that is already translated. */
       showError: (error: unknown) =>
-        void dispatch(
-          toastShown({
-            kind: 'error',
-            message: typeof error === 'string' ? error : getErrorMessage(error),
-          }),
-        ),
+        void dispatch(toastShown({ kind: 'error', message: getErrorMessage(error) })),
     }),
     [dispatch, getErrorMessage],
   );

@@ -1,7 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from '@dorobar/shared/geo';
 
 export interface Position extends Coordinates {
   accuracyMeters: number;

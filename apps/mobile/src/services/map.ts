@@ -1,6 +1,6 @@
 import type { MapCluster, MapFeatures, MapPin } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
 import type { Ref } from 'react';
-import type { Coordinates } from './location';
 
 /** Zoom levels of a map with 512-point tiles. */
 export const zoomLevels = { min: 8, neighborhood: 14, street: 16.5, max: 19 };

@@ -1,9 +1,10 @@
 import { toApiError, type Session } from '@dorobar/shared/api';
 import { api, tagTypes } from './api';
+import { discardBusinessDraft } from './businessThunks';
 import { discardItem } from './queue/queueThunks';
-import { selectOwnItems } from './queue/selectors';
+import { discardReviewDrafts } from './reviewThunks';
+import { messageDraftsDeleted } from './slices/messageDrafts';
 import {
-  accountDeleted,
   selectUser,
   sessionEnded,
   sessionPaused,
@@ -68,8 +69,12 @@ export function deleteAccount(userId: string): AppThunk<Promise<void>> {
       dispatch(sessionRestored(await services.tokenStorage.readToken()));
       throw toApiError(error);
     }
-    selectOwnItems(getState()).forEach(item => dispatch(discardItem(item)));
-    dispatch(accountDeleted(userId));
+    getState()
+      .queue.filter(item => item.userId === userId)
+      .forEach(item => dispatch(discardItem(item)));
+    dispatch(discardReviewDrafts(userId));
+    dispatch(discardBusinessDraft(userId));
+    dispatch(messageDraftsDeleted(userId));
     await dispatch(endSession());
   };
 }

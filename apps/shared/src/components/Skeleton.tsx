@@ -48,6 +48,7 @@ export function Skeleton({ children, style }: SkeletonProps) {
   return (
     <Animated.View
       accessible
+      testID="skeleton"
       role="progressbar"
       aria-label={t('loading')}
       style={[style, { opacity }]}

@@ -1,6 +1,6 @@
-import { countCharacters } from '../format';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import { countCharacters } from '../format';
 
 interface TextLimits {
   minLength?: number;

@@ -1,7 +1,7 @@
+import { z } from 'zod/v3';
 import { inputLimits, type OpeningHours } from '../api';
 import { foldDigits } from '../format';
 import { formatTimeOfDay, MINUTES_PER_DAY, WEEKDAYS } from './openState';
-import { z } from 'zod';
 
 export const MAX_INTERVALS_PER_DAY = inputLimits.BusinessInput.hours.maxItems / WEEKDAYS.length;
 export const DAY_MODES = ['intervals', 'allDay', 'closed'] as const;

@@ -34,7 +34,7 @@ export const categoryAppearances: Record<CategoryId, Appearance> = {
 };
 
 /** Every category, in display order. */
-export const categoryIds = Object.keys(categoryAppearances) as CategoryId[];
+export const categoryIds = Object.keys(categoryAppearances) as [CategoryId, ...CategoryId[]];
 
 export const transitAppearances: Record<TransitKind, Appearance> = {
   metro: { icon: faTrainSubway, color: '#5856D6' },

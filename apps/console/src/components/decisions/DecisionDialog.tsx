@@ -1,11 +1,11 @@
 import { inputLimits } from '@dorobar/shared/api';
 import { Button, Chip, Text } from '@dorobar/shared/components';
 import { createTextSchema, FormTextField } from '@dorobar/shared/forms';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Columns } from '../Columns';
 import { Dialog } from '../Dialog';
 import { ErrorBanner } from '../ErrorBanner';
@@ -42,7 +42,7 @@ export function DecisionDialog({
   const { t } = useTranslation(['common', 'console']);
   const { control, handleSubmit, setValue } = useForm({
     defaultValues: { reason: initialReason },
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       z.object({ reason: createTextSchema(inputLimits.ReasonInput.reason, t) }),
     ),
   });

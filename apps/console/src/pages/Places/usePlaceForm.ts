@@ -3,12 +3,12 @@ import { foldDigits } from '@dorobar/shared/format';
 import { createTextSchema, setServerFieldErrors } from '@dorobar/shared/forms';
 import { createHoursDraft, createHoursSchema } from '@dorobar/shared/hours';
 import { categoryIds } from '@dorobar/shared/theme';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { TFunction } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { api } from '../../store/api';
 import { toastShown } from '../../store/toast';
 
@@ -26,7 +26,7 @@ function createCoordinateSchema(
     .trim()
     .min(1, message)
     .transform(text => Number(foldDigits(text).replace('٫', '.')))
-    .pipe(z.number(message).min(minimum, message).max(maximum, message));
+    .pipe(z.number({ message }).min(minimum, message).max(maximum, message));
 }
 
 function createPlaceSchema(t: Translate) {
@@ -47,7 +47,7 @@ export function usePlaceForm(place: PlaceDetail, onSaved: () => void) {
   const dispatch = useDispatch();
   const [editPlace, { error: saveError }] = api.useEditPlaceMutation();
   const form = useForm({
-    resolver: zodResolver(createPlaceSchema(t)),
+    resolver: standardSchemaResolver(createPlaceSchema(t)),
     defaultValues: {
       name: place.name,
       nameEn: place.nameEn ?? '',

@@ -2,11 +2,11 @@ import { Button, Text } from '@dorobar/shared/components';
 import { foldDigits } from '@dorobar/shared/format';
 import { FormTextField } from '@dorobar/shared/forms';
 import { useErrorMessage } from '@dorobar/shared/i18n';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Columns } from '../../components/Columns';
 import { api } from '../../store/api';
 import { sessionStarted } from '../../store/session';
@@ -23,11 +23,11 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
   const codeSchema = z
     .string()
     .trim()
-    .overwrite(foldDigits)
-    .regex(CODE_PATTERN, t('signIn.invalidCode'));
+    .transform(foldDigits)
+    .pipe(z.string().regex(CODE_PATTERN, t('signIn.invalidCode')));
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { code: '' },
-    resolver: zodResolver(z.object({ code: codeSchema })),
+    resolver: standardSchemaResolver(z.object({ code: codeSchema })),
   });
 
   function showError(error: unknown) {

@@ -2,10 +2,10 @@ import { inputLimits } from '@dorobar/shared/api';
 import { Button, Text } from '@dorobar/shared/components';
 import { createTextSchema, FormTextField, setServerFieldErrors } from '@dorobar/shared/forms';
 import { useErrorMessage } from '@dorobar/shared/i18n';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { api } from '../../store/api';
 
 interface EmailFormProps {
@@ -19,7 +19,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
   const [requestCode, { isLoading }] = api.useRequestCodeMutation();
   const form = useForm({
     defaultValues: { email: initialEmail },
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       z.object({ email: createTextSchema(inputLimits.CodeRequestInput.email, t) }),
     ),
   });

@@ -1,5 +1,6 @@
 import { Text } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { applyOpacity, createThemedStyles, radii, type Palette } from '@dorobar/shared/theme';
 import type OlMap from 'ol/Map';
 import { unByKey } from 'ol/Observable';
@@ -9,7 +10,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { View, type ViewStyle } from 'react-native';
 import { CategoryPin } from '../../../src/components/CategoryPin';
-import type { Coordinates } from '../../../src/services/location';
 import { MARKER_BORDER_WIDTH, markerRadii, type MapMarkerProps } from '../../../src/services/map';
 
 /** Markers are DOM overlays, so that Playwright can count and click them. */

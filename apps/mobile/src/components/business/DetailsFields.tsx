@@ -5,10 +5,10 @@ import { categoryAppearances, categoryIds } from '@dorobar/shared/theme';
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldErrorText } from '../FieldErrorText';
 import { LocationField } from '../LocationField';
 import { ChipGroup } from './ChipGroup';
 import type { DetailsValues } from './detailsSchema';
-import { FieldErrorText } from './FieldErrorText';
 import { FormSection } from './FormSection';
 
 /** The fields of DetailsValues in the enclosing FormProvider. afterPin is shown below the map. */

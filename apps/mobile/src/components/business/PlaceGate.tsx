@@ -19,7 +19,7 @@ import { useAppNavigation } from '../../navigation/types';
 import { useGetPlaceQuery } from '../../store/endpoints/places';
 import type { ScreenHeaderProps } from '../ScreenHeader';
 import { SignInPrompt } from '../SignInPrompt';
-import { StateScreen } from './StateScreen';
+import { StateScreen } from '../StateScreen';
 
 interface GateProps extends ScreenHeaderProps {
   placeId: string;

@@ -3,7 +3,7 @@ import { createTextSchema } from '@dorobar/shared/forms';
 import type { Coordinates } from '@dorobar/shared/geo';
 import { categoryIds } from '@dorobar/shared/theme';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export interface DetailsValues {
   name: string;
@@ -21,10 +21,15 @@ export function createDetailsSchema(t: TFunction<['common', 'business']>) {
     nameEn: createTextSchema(limits.nameEn, t),
     categoryId: z
       .custom<CategoryId | null>()
-      .pipe(z.enum(categoryIds, t('business:fields.categoryRequired'))),
+      .pipe(z.enum(categoryIds, { message: t('business:fields.categoryRequired') })),
     location: z
       .custom<Coordinates | null>()
-      .pipe(z.object({ lat: z.number(), lng: z.number() }, t('business:fields.locationRequired'))),
+      .pipe(
+        z.object(
+          { lat: z.number(), lng: z.number() },
+          { message: t('business:fields.locationRequired') },
+        ),
+      ),
     address: createTextSchema(limits.address, t),
     phone: createTextSchema(limits.phone, t),
   });

@@ -1,5 +1,5 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useSubmitErrorHandler } from '../../forms/useSubmitErrorHandler';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 

@@ -1,12 +1,12 @@
 import type { CategoryId } from '@dorobar/shared/api';
 import { Button, Text } from '@dorobar/shared/components';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { useRef, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
-import type { Coordinates } from '../../services/location';
 import { zoomLevels, type MapHandle, type MapViewProps } from '../../services/map';
 import { OfflineBanner } from '../OfflineBanner';
 import { usePrompts } from '../PromptProvider';

@@ -17,10 +17,10 @@ import { useListPlaceReviewsInfiniteQuery } from '../../store/endpoints/reviews'
 import { useAppSelector } from '../../store/hooks';
 import { selectQueuedReview } from '../../store/queue/reviewSelectors';
 import type { PagedQuery } from '../PagedList';
+import { RetryBanner } from '../RetryBanner';
 import { NoReviews } from './NoReviews';
 import { QueuedReviewRow } from './QueuedReviewRow';
 import { RatingOverview } from './RatingOverview';
-import { RetryBanner } from './RetryBanner';
 import { ReviewAuthor } from './ReviewAuthor';
 import { ReviewRow } from './ReviewRow';
 import { ReviewsSkeleton } from './ReviewsSkeleton';

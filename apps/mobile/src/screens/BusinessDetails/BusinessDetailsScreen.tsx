@@ -1,6 +1,6 @@
 import type { PlaceDetail } from '@dorobar/shared/api';
 import { Button } from '@dorobar/shared/components';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DetailsFields } from '../../components/business/DetailsFields';
@@ -29,7 +29,7 @@ function DetailsForm({ place }: { place: PlaceDetail }) {
   const { t } = useTranslation(['common', 'business', 'manage']);
   const form = useForm({
     defaultValues: getDetailsValues(place),
-    resolver: zodResolver(createDetailsSchema(t)),
+    resolver: standardSchemaResolver(createDetailsSchema(t)),
   });
   const { saveChanges, saveLabel } = useListingUpdate(place, form);
 

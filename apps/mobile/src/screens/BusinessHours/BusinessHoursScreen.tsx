@@ -1,10 +1,10 @@
 import type { Place } from '@dorobar/shared/api';
 import { Button, Text } from '@dorobar/shared/components';
 import { createHoursDraft, createHoursSchema } from '@dorobar/shared/hours';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { HoursField } from '../../components/business/hours/HoursField';
 import { OwnerGate } from '../../components/business/PlaceGate';
 import { useInvalidSubmitHandler } from '../../components/business/useInvalidSubmitHandler';
@@ -26,7 +26,7 @@ function HoursForm({ place }: { place: Place }) {
   const { t } = useTranslation(['common', 'business']);
   const form = useForm({
     defaultValues: { hours: createHoursDraft(place.hours) },
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       z.object({ hours: createHoursSchema(t('business:hours.errors.incomplete')) }),
     ),
   });

@@ -2,7 +2,7 @@ import { inputLimits } from '@dorobar/shared/api';
 import { foldDigits } from '@dorobar/shared/format';
 import { createTextSchema } from '@dorobar/shared/forms';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** price is the text as typed, in the interface's currency unit. */
 export interface MenuItemValues {
@@ -40,7 +40,7 @@ export function createMenuSchema(rialsPerUnit: number, t: TFunction<['common', '
         price: z
           .string()
           .transform(text => parsePrice(text, rialsPerUnit))
-          .pipe(z.number(t('manage:menu.invalidPrice'))),
+          .pipe(z.number({ message: t('manage:menu.invalidPrice') })),
         description: createTextSchema(limits.description, t),
       }),
     ),

@@ -1,7 +1,7 @@
 import type { MenuInput, PlaceDetail } from '@dorobar/shared/api';
 import { RIALS_PER_UNIT, useFormatters } from '@dorobar/shared/format';
 import { useLanguage } from '@dorobar/shared/i18n';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useCallback, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function useMenuForm(place: PlaceDetail) {
         description,
       })),
     },
-    resolver: zodResolver(createMenuSchema(RIALS_PER_UNIT[useLanguage()], t)),
+    resolver: standardSchemaResolver(createMenuSchema(RIALS_PER_UNIT[useLanguage()], t)),
   });
   const { fields, append, move, remove } = useFieldArray({
     control: form.control,

@@ -6,7 +6,7 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlaceGate } from '../../components/business/PlaceGate';
-import { StateScreen } from '../../components/business/StateScreen';
+import { StateScreen } from '../../components/StateScreen';
 import { useAppNavigation, type StackScreenProps } from '../../navigation/types';
 import { ClaimForm } from './ClaimForm';
 

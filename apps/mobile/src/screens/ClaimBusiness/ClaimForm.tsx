@@ -5,18 +5,18 @@ import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormSection } from '../../components/business/FormSection';
 import { deriveIdempotencyKey } from '../../components/business/idempotencyKey';
 import { PlaceSummary } from '../../components/business/PlaceSummary';
 import { FormScreen } from '../../components/FormScreen';
-import { useSubmitErrorHandler } from '../../forms/useSubmitErrorHandler';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useCreateClaimMutation } from '../../store/endpoints/claims';
 
@@ -77,7 +77,9 @@ function useClaimForm(placeId: string, onSubmitted: () => void) {
   const [createClaim] = useCreateClaimMutation();
   const form = useForm({
     defaultValues: { note: '' },
-    resolver: zodResolver(z.object({ note: createTextSchema(inputLimits.ClaimInput.note, t) })),
+    resolver: standardSchemaResolver(
+      z.object({ note: createTextSchema(inputLimits.ClaimInput.note, t) }),
+    ),
   });
   const handleSubmitError = useSubmitErrorHandler(form);
   useUnsavedChangesGuard(form.formState.isDirty);

@@ -1,10 +1,10 @@
-import { Banner, EmptyState } from '@dorobar/shared/components';
-import { SCREEN_MARGIN, useTheme } from '@dorobar/shared/theme';
+import { EmptyState } from '@dorobar/shared/components';
+import { useTheme } from '@dorobar/shared/theme';
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { RetryBanner } from '../../components/RetryBanner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { MessageRow, type MessageActions } from './MessageRow';
@@ -45,14 +45,7 @@ export function MessageList({ ref, messages, isRefused, ...actions }: MessageLis
   }
   return (
     <View style={styles.container}>
-      {canRetry && (
-        <Banner
-          icon={faTriangleExclamation}
-          message={t('conversation.loadFailed')}
-          action={{ label: t('common:actions.retry'), onPress: retryFetch }}
-          style={styles.error}
-        />
-      )}
+      {canRetry && <RetryBanner error={t('conversation.loadFailed')} onRetry={retryFetch} />}
       {/* Inverted, so that the keyboard and older pages do not move the newest message. */}
       <FlatList
         inverted
@@ -85,6 +78,5 @@ export function MessageList({ ref, messages, isRefused, ...actions }: MessageLis
 const styles = StyleSheet.create({
   container: { flex: 1 },
   emptyContent: { flexGrow: 1 },
-  error: { marginHorizontal: SCREEN_MARGIN, marginVertical: 4 },
   spinner: { padding: 12 },
 });

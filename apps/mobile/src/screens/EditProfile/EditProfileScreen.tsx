@@ -4,9 +4,8 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { SignInPrompt } from '../../components/SignInPrompt';
+import { StateScreen } from '../../components/StateScreen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { ProfileFields } from '../ProfileSetup/ProfileFields';
 import { AvatarField } from './AvatarField';
@@ -18,10 +17,9 @@ export function EditProfileScreen() {
   return user ? (
     <EditProfileForm user={user} />
   ) : (
-    <Screen>
-      <ScreenHeader title={t('edit.title')} />
+    <StateScreen title={t('edit.title')}>
       <SignInPrompt icon={faUser} title={t('email.title')} message={t('settings.signInHint')} />
-    </Screen>
+    </StateScreen>
   );
 }
 

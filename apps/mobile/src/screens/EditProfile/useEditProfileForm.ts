@@ -1,9 +1,9 @@
 import type { User } from '@dorobar/shared/api';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSubmitErrorHandler } from '../../forms/useSubmitErrorHandler';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useServices } from '../../services';
@@ -26,7 +26,7 @@ export function useEditProfileForm(user: User) {
       displayName: user.displayName,
       homeNeighborhood: user.homeNeighborhood ?? null,
     },
-    resolver: zodResolver(createProfileSchema(translateCommon)),
+    resolver: standardSchemaResolver(createProfileSchema(translateCommon)),
   });
   const handleSubmitError = useSubmitErrorHandler(form);
   const closeScreen = useUnsavedChangesGuard(form.formState.isDirty || avatarChange !== undefined);

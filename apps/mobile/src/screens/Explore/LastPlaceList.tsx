@@ -1,13 +1,12 @@
 import type { Place } from '@dorobar/shared/api';
-import { Banner, Divider, Text } from '@dorobar/shared/components';
-import { useErrorMessage } from '@dorobar/shared/i18n';
+import { Divider, Text } from '@dorobar/shared/components';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { PagedQuery } from '../../components/PagedList';
 import { PlaceRow } from '../../components/PlaceRow';
+import { RetryBanner } from '../../components/RetryBanner';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
@@ -27,8 +26,7 @@ interface LastPlaceListProps {
 
 /** The stored list, under its own heading because it can belong to another origin. */
 export function LastPlaceList({ places, failedQuery }: LastPlaceListProps) {
-  const { t } = useTranslation(['explore', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('explore');
   const openPlace = useOpenPlace();
   const isOnline = useIsOnline();
   const bottomInset = useBottomInset();
@@ -40,23 +38,19 @@ export function LastPlaceList({ places, failedQuery }: LastPlaceListProps) {
       ItemSeparatorComponent={Divider}
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <>
           {isOnline && failedQuery && (
-            <Banner
-              icon={faTriangleExclamation}
-              message={getErrorMessage(failedQuery.error)}
-              action={{ label: t('common:actions.retry'), onPress: failedQuery.refetch }}
-            />
+            <RetryBanner error={failedQuery.error} onRetry={failedQuery.refetch} />
           )}
-          <Text role="heading" variant="section">
+          <Text role="heading" variant="section" style={styles.heading}>
             {t('results.last')}
           </Text>
-        </View>
+        </>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
 });

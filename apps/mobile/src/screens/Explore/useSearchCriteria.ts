@@ -1,5 +1,5 @@
+import type { Coordinates } from '@dorobar/shared/geo';
 import { useCallback, useMemo, useState } from 'react';
-import type { Coordinates } from '../../services/location';
 import type { SearchCriteria } from '../../store/endpoints/search';
 
 const WIDE_RADIUS_METERS = 50_000;

@@ -1,22 +1,17 @@
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { SignInPrompt } from '../../components/SignInPrompt';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { StateView } from '../../components/StateView';
 
 export function MessagingSignInPrompt() {
   const { t } = useTranslation('messaging');
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() }]}>
+    <StateView>
       <SignInPrompt
         icon={faComments}
         title={t('signedOut.title')}
         message={t('signedOut.message')}
       />
-    </ScrollView>
+    </StateView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

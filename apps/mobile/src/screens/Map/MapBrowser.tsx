@@ -1,4 +1,5 @@
 import type { CategoryId, MapPin } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '@dorobar/shared/theme';
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
@@ -12,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { sheetAppearance } from '../../components/Sheet';
 import { StatusBarScrim } from '../../components/StatusBarScrim';
 import { useBackHandler } from '../../hooks/useBackHandler';
-import type { Coordinates } from '../../services/location';
 import type { MapViewProps } from '../../services/map';
 import { useAppSelector } from '../../store/hooks';
 import { selectDevicePosition } from '../../store/slices/location';

@@ -1,11 +1,10 @@
 import { Banner } from '@dorobar/shared/components';
-import { useErrorMessage } from '@dorobar/shared/i18n';
 import { radii, SCREEN_MARGIN } from '@dorobar/shared/theme';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RetryBanner } from '../../components/RetryBanner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MapPlaces } from './useMapPlaces';
 
@@ -18,27 +17,18 @@ interface MapNoticeProps {
 /** Shows at most one banner: no connection, failed pins or failed tiles. */
 export function MapNotice({ places, haveTilesFailed, onReloadMap }: MapNoticeProps) {
   const { t } = useTranslation(['map', 'common']);
-  const getErrorMessage = useErrorMessage();
-  const label = t('common:actions.retry');
   if (!useIsOnline()) {
     return <OfflineBanner style={styles.banner} />;
   }
   if (places.pinsError) {
-    return (
-      <Banner
-        icon={faTriangleExclamation}
-        message={getErrorMessage(places.pinsError)}
-        action={{ label, onPress: places.refetchPins }}
-        style={styles.banner}
-      />
-    );
+    return <RetryBanner error={places.pinsError} onRetry={places.refetchPins} />;
   }
   return (
     haveTilesFailed && (
       <Banner
         icon={faWifi}
         message={t('tilesFailed')}
-        action={{ label, onPress: onReloadMap }}
+        action={{ label: t('common:actions.retry'), onPress: onReloadMap }}
         style={styles.banner}
       />
     )

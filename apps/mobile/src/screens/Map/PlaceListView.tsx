@@ -1,4 +1,5 @@
 import { Text } from '@dorobar/shared/components';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { CategoryChips } from '../../components/CategoryChips';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { createViewport } from '../../geo/viewport';
-import type { Coordinates } from '../../services/location';
 import { MapPlaceList } from './MapPlaceList';
 import { PlaceListHeader } from './PlaceListHeader';
 import { useMapPlaces } from './useMapPlaces';

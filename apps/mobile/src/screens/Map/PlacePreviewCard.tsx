@@ -1,11 +1,11 @@
 import { Button, Card, ListRow, SkeletonRows } from '@dorobar/shared/components';
+import type { Coordinates } from '@dorobar/shared/geo';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import { useErrorMessage } from '@dorobar/shared/i18n';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceRow } from '../../components/PlaceRow';
-import { getDistanceMeters } from '../../geo/distance';
 import { useAppNavigation } from '../../navigation/types';
-import type { Coordinates } from '../../services/location';
 import { useGetPlaceQuery } from '../../store/endpoints/places';
 
 export function PlacePreviewCard({ placeId, origin }: { placeId: string; origin: Coordinates }) {

@@ -1,8 +1,8 @@
+import type { Coordinates } from '@dorobar/shared/geo';
 import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { usePrompts } from '../../components/PromptProvider';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
-import type { Coordinates } from '../../services/location';
 import { zoomLevels, type MapHandle, type MapViewport } from '../../services/map';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshLocation } from '../../store/locationThunks';

@@ -1,8 +1,8 @@
 import type { CategoryId, MapFeatures } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { clampBounds, containsPoint } from '../../geo/viewport';
-import type { Coordinates } from '../../services/location';
 import type { MapViewport } from '../../services/map';
 import { useGetMapPinsQuery, useListMapPlacesInfiniteQuery } from '../../store/endpoints/map';
 

@@ -3,11 +3,10 @@ import { Button, EmptyState, TabStrip } from '@dorobar/shared/components';
 import { faPeopleRoof } from '@fortawesome/free-solid-svg-icons/faPeopleRoof';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { NeighborhoodPickerSheet } from '../../components/NeighborhoodPickerSheet';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { StateView } from '../../components/StateView';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { FeedList } from './feed/FeedList';
@@ -58,16 +57,11 @@ export function NeighborhoodScreen() {
 
 function NeighborhoodPrompt({ onChoose }: { onChoose: () => void }) {
   const { t } = useTranslation(['community', 'location']);
-  const paddingBottom = useBottomInset();
   return (
-    <ScrollView contentContainerStyle={[styles.prompt, { paddingBottom }]}>
+    <StateView>
       <EmptyState icon={faPeopleRoof} title={t('prompt.title')} message={t('prompt.message')}>
         <Button label={t('location:picker.title')} onPress={onChoose} />
       </EmptyState>
-    </ScrollView>
+    </StateView>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { flexGrow: 1 },
-});

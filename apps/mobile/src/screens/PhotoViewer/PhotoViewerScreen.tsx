@@ -11,7 +11,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
-import { RetryBanner } from '../../components/reviews/RetryBanner';
+import { RetryBanner } from '../../components/RetryBanner';
 import type { StackScreenProps } from '../../navigation/types';
 import { PhotoGallery } from './PhotoGallery';
 import { useViewerPhotos } from './useViewerPhotos';

@@ -1,6 +1,6 @@
+import { FormTextField } from '@dorobar/shared/forms';
 import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../forms/FormTextField';
 import { HomeNeighborhoodField } from './HomeNeighborhoodField';
 import type { ProfileValues } from './profileSchema';
 

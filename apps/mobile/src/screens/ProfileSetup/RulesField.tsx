@@ -4,6 +4,7 @@ import { faSquare } from '@fortawesome/free-regular-svg-icons/faSquare';
 import { faSquareCheck } from '@fortawesome/free-solid-svg-icons/faSquareCheck';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldErrorText } from '../../components/FieldErrorText';
 import { useOpenPolicyPage } from '../../hooks/useOpenPolicyPage';
 
 interface RulesFieldProps {
@@ -41,11 +42,7 @@ export function RulesField({ isAccepted, error, onChange }: RulesFieldProps) {
           </Text>
         </Touchable>
       </View>
-      {!!error && (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      )}
+      <FieldErrorText message={error} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { inputLimits, type Neighborhood } from '@dorobar/shared/api';
+import { createTextSchema } from '@dorobar/shared/forms';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
-import { createTextSchema } from '../../forms/textSchema';
+import { z } from 'zod/v3';
 
 /** The rules of ProfileFields. t uses the common namespace. */
 export function createProfileSchema(t: TFunction) {

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { useSubmitErrorHandler } from '../../forms/useSubmitErrorHandler';
+import { z } from 'zod/v3';
 import { useFinishSignIn } from '../../hooks/useRequireSignIn';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import { useAppNavigation } from '../../navigation/types';
 import { useUpdateAccountMutation } from '../../store/endpoints/account';
 import { createProfileSchema } from './profileSchema';
@@ -23,7 +23,7 @@ export function useProfileSetupForm() {
       sharesCheckIns: false,
       acceptsRules: false,
     },
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       createProfileSchema(translateCommon).extend({
         sharesCheckIns: z.boolean(),
         acceptsRules: z.boolean().refine(Boolean, t('setup.rulesRequired')),

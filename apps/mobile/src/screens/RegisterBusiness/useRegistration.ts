@@ -2,7 +2,7 @@ import type { Place } from '@dorobar/shared/api';
 import { useState } from 'react';
 import { deriveIdempotencyKey } from '../../components/business/idempotencyKey';
 import { useInvalidSubmitHandler } from '../../components/business/useInvalidSubmitHandler';
-import { useSubmitErrorHandler } from '../../forms/useSubmitErrorHandler';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import {
   useLazyListSimilarPlacesQuery,
   useRegisterBusinessMutation,

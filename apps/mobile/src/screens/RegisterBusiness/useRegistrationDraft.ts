@@ -1,14 +1,14 @@
 import { createHoursDraft, createHoursSchema } from '@dorobar/shared/hours';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createDetailsSchema } from '../../components/business/detailsSchema';
-import { useServices } from '../../services';
+import { discardBusinessDraft } from '../../store/businessThunks';
 import { useAppDispatch } from '../../store/hooks';
 import {
   businessDraftDeleted,
@@ -49,14 +49,13 @@ export function useRegistrationDraft(userId: string) {
   const { t } = useTranslation(['common', 'business']);
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
-  const { photos } = useServices();
   const [restoredDraft] = useState(() => selectBusinessDraft(store.getState(), userId));
   const [{ id, values: defaultValues }, setInitialDraft] = useState(
     () => restoredDraft ?? createBlankDraft(),
   );
   const form = useForm<RegistrationValues, unknown, ValidRegistration>({
     defaultValues,
-    resolver: zodResolver(createRegistrationSchema(t)),
+    resolver: standardSchemaResolver(createRegistrationSchema(t)),
   });
   const { subscribe } = form;
 
@@ -72,13 +71,11 @@ export function useRegistrationDraft(userId: string) {
   );
 
   function discardDraft() {
-    const photoFileName = form.getValues('photoFileName');
-    if (photoFileName) {
-      void photos.deletePhoto(photoFileName);
-    }
+    dispatch(discardBusinessDraft(userId));
     const blankDraft = createBlankDraft();
     setInitialDraft(blankDraft);
     form.reset(blankDraft.values);
+    // The reset has saved the blank values as a draft.
     dispatch(businessDraftDeleted(userId));
   }
 

@@ -1,16 +1,16 @@
 import { inputLimits, type ReplyInput, type Review } from '@dorobar/shared/api';
 import { Button, Card, Stars } from '@dorobar/shared/components';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { createTextSchema } from '@dorobar/shared/forms';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormScreen } from '../../components/FormScreen';
 import { CollapsibleText } from '../../components/reviews/CollapsibleText';
 import { CountedTextField } from '../../components/reviews/CountedTextField';
 import { ReviewAuthor } from '../../components/reviews/ReviewAuthor';
-import { createTextSchema } from '../../forms/textSchema';
-import { useSubmitErrorHandler } from '../../forms/useSubmitErrorHandler';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useReplyToReviewMutation } from '../../store/endpoints/reviews';
@@ -24,7 +24,9 @@ export function ReplyForm({ review }: { review: Review }) {
   const [replyToReview] = useReplyToReviewMutation();
   const form = useForm<ReplyInput>({
     defaultValues: { text: review.ownerReply ?? '' },
-    resolver: zodResolver(z.object({ text: createTextSchema(textLimits, translateCommon) })),
+    resolver: standardSchemaResolver(
+      z.object({ text: createTextSchema(textLimits, translateCommon) }),
+    ),
   });
   const { isDirty, isSubmitting } = form.formState;
   const closeScreen = useUnsavedChangesGuard(isDirty);

@@ -1,7 +1,7 @@
 import { ErrorState } from '@dorobar/shared/components';
 import { useTranslation } from 'react-i18next';
-import { FormFallback } from '../../components/reviews/FormFallback';
 import { ReviewsSkeleton } from '../../components/reviews/ReviewsSkeleton';
+import { StateScreen } from '../../components/StateScreen';
 import type { StackScreenProps } from '../../navigation/types';
 import { useGetReviewQuery } from '../../store/endpoints/reviews';
 import { useAppSelector } from '../../store/hooks';
@@ -18,12 +18,12 @@ export function ReplyScreen({ route }: StackScreenProps<'Reply'>) {
     return <ReplyForm review={review} />;
   }
   return (
-    <FormFallback title={t('reply.write')}>
+    <StateScreen title={t('reply.write')} leading="close">
       {query.isError ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (
         <ReviewsSkeleton rowCount={1} />
       )}
-    </FormFallback>
+    </StateScreen>
   );
 }

@@ -7,6 +7,7 @@ import { Fragment } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldErrorText } from '../../components/FieldErrorText';
 import { reasonsByTargetType, type ReportValues } from './reportReasons';
 
 interface ReasonFieldProps {
@@ -52,11 +53,7 @@ export function ReasonField({ control, targetType }: ReasonFieldProps) {
           );
         })}
       </Card>
-      {fieldState.error && (
-        <Text role="alert" variant="secondary" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldErrorText message={fieldState.error?.message} />
     </View>
   );
 }

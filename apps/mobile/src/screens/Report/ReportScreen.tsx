@@ -1,14 +1,14 @@
 import { Button } from '@dorobar/shared/components';
+import { createTextSchema } from '@dorobar/shared/forms';
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormScreen } from '../../components/FormScreen';
 import { CountedTextField } from '../../components/reviews/CountedTextField';
-import { FormFallback } from '../../components/reviews/FormFallback';
 import { SignInPrompt } from '../../components/SignInPrompt';
-import { createTextSchema } from '../../forms/textSchema';
+import { StateScreen } from '../../components/StateScreen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useToast } from '../../hooks/useToast';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -26,7 +26,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>) {
   const [createReport] = useCreateReportMutation();
   const { control, formState, handleSubmit } = useForm<ReportValues>({
     defaultValues: { presetLabel: '', details: '' },
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       z.object({
         presetLabel: z.string().min(1, t('report.reasonRequired')),
         details: createTextSchema({ maxLength: MAX_DETAILS_LENGTH }, translateCommon),
@@ -48,9 +48,9 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>) {
 
   if (!user) {
     return (
-      <FormFallback title={title}>
+      <StateScreen title={title} leading="close">
         <SignInPrompt icon={faFlag} title={t('report.signInTitle')} message={t('report.privacy')} />
-      </FormFallback>
+      </StateScreen>
     );
   }
   return (

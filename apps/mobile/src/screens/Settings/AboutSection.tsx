@@ -6,12 +6,11 @@ import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OSM_COPYRIGHT_URL } from '../../geo/attribution';
 import { useOpenPolicyPage } from '../../hooks/useOpenPolicyPage';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services';
 import { SettingsSection } from './SettingsSection';
-
-const MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 export function AboutSection() {
   const { t } = useTranslation('account');
@@ -39,7 +38,7 @@ export function AboutSection() {
         icon={faMap}
         title={t('settings.mapData')}
         subtitle={t('settings.mapCredit')}
-        onPress={() => linking.openUrl(MAP_COPYRIGHT_URL).catch(showError)}
+        onPress={() => linking.openUrl(OSM_COPYRIGHT_URL).catch(showError)}
       />
     </SettingsSection>
   );

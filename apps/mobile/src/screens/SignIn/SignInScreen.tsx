@@ -1,8 +1,8 @@
 import { Button } from '@dorobar/shared/components';
+import { FormTextField } from '@dorobar/shared/forms';
 import { faPeopleRoof } from '@fortawesome/free-solid-svg-icons/faPeopleRoof';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
-import { FormTextField } from '../../forms/FormTextField';
 import { SignInIntro } from './SignInIntro';
 import { useEmailForm } from './useEmailForm';
 

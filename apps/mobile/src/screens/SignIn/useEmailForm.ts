@@ -1,10 +1,10 @@
 import { inputLimits, isApiError } from '@dorobar/shared/api';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { createTextSchema } from '@dorobar/shared/forms';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { createTextSchema } from '../../forms/textSchema';
-import { useSubmitErrorHandler } from '../../forms/useSubmitErrorHandler';
+import { z } from 'zod/v3';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import { useAppNavigation } from '../../navigation/types';
 import { useRequestCodeMutation } from '../../store/endpoints/account';
 
@@ -19,7 +19,7 @@ export function useEmailForm() {
   const emailSchema = createTextSchema(inputLimits.CodeRequestInput.email, translateCommon);
   const form = useForm({
     defaultValues: { email: '' },
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       z.object({
         email: z.string().trim().regex(EMAIL_PATTERN, t('email.invalid')).pipe(emailSchema),
       }),

@@ -1,7 +1,8 @@
-import { Button, Text } from '@dorobar/shared/components';
+import { Button } from '@dorobar/shared/components';
 import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldErrorText } from '../../components/FieldErrorText';
 import { FormScreen } from '../../components/FormScreen';
 import type { StackScreenProps } from '../../navigation/types';
 import { SignInIntro } from '../SignIn/SignInIntro';
@@ -31,11 +32,7 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
       />
       <View style={styles.field}>
         <CodeInput code={code} isInvalid={!!errorMessage} onChange={changeCode} />
-        {!!errorMessage && (
-          <Text role="alert" variant="secondary" color="danger">
-            {errorMessage}
-          </Text>
-        )}
+        <FieldErrorText message={errorMessage} />
       </View>
       <View>
         <ResendButton email={email} onResent={() => changeCode('')} />

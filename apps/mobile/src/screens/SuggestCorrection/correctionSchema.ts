@@ -3,7 +3,7 @@ import { createTextSchema } from '@dorobar/shared/forms';
 import type { Coordinates } from '@dorobar/shared/geo';
 import { createHoursSchema, toOpeningHours, type DayDraft } from '@dorobar/shared/hours';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export interface CorrectionValues {
   hours: DayDraft[];
@@ -48,21 +48,25 @@ export function createCorrectionSchema(
       ),
       note,
     }),
-    z
-      .object({
-        kind: z.literal('location'),
-        location: z
-          .object({ lat: z.number(), lng: z.number() })
-          .refine(
-            ({ lat, lng }) =>
-              lat !== currentValues.location.lat || lng !== currentValues.location.lng,
-            unchangedMessage,
-          ),
-        note,
-      })
-      .transform(({ location, ...fields }) => ({ ...fields, ...location })),
+    z.object({
+      kind: z.literal('location'),
+      location: z
+        .object({ lat: z.number(), lng: z.number() })
+        .refine(
+          ({ lat, lng }) =>
+            lat !== currentValues.location.lat || lng !== currentValues.location.lng,
+          unchangedMessage,
+        ),
+      note,
+    }),
     z.object({ kind: z.literal('closed'), note }),
   ]);
 
-  return z.preprocess((values: CorrectionValues) => ({ ...values, kind }), correctionSchema);
+  return z
+    .custom<CorrectionValues>()
+    .transform(values => ({ ...values, kind }))
+    .pipe(correctionSchema)
+    .transform(input =>
+      input.kind === 'location' ? { kind: input.kind, note: input.note, ...input.location } : input,
+    );
 }

@@ -1,7 +1,7 @@
 import type { CorrectionInput, CorrectionKind, PlaceDetail } from '@dorobar/shared/api';
 import { useFormatters } from '@dorobar/shared/format';
 import { createHoursDraft } from '@dorobar/shared/hours';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function useCorrectionForm(place: PlaceDetail, kind: CorrectionKind | und
   };
   const form = useForm<CorrectionValues, unknown, CorrectionInput>({
     defaultValues: currentValues,
-    resolver: zodResolver(createCorrectionSchema(kind, currentValues, t)),
+    resolver: standardSchemaResolver(createCorrectionSchema(kind, currentValues, t)),
   });
   const handleSave = useSaveHandler(form, t('correction:sent'));
 

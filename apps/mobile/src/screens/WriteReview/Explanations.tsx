@@ -3,35 +3,31 @@ import { Button, EmptyState } from '@dorobar/shared/components';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { faStore } from '@fortawesome/free-solid-svg-icons/faStore';
 import { useTranslation } from 'react-i18next';
-import { FormFallback } from '../../components/reviews/FormFallback';
 import { RemovalBanner } from '../../components/reviews/RemovalBanner';
-import { useToast } from '../../hooks/useToast';
+import { StateScreen } from '../../components/StateScreen';
+import { useOpenPolicyPage } from '../../hooks/useOpenPolicyPage';
 import { useAppNavigation } from '../../navigation/types';
-import { useServices } from '../../services';
-import { useGetAppConfigQuery } from '../../store/endpoints/config';
 
 export function OwnerExplanation({ placeId }: { placeId: string }) {
   const { t } = useTranslation('reviews');
   const navigation = useAppNavigation();
   return (
-    <FormFallback>
+    <StateScreen leading="close">
       <EmptyState icon={faStore} title={t('form.ownerTitle')} message={t('form.ownerMessage')}>
         <Button
           label={t('form.ownerAction')}
           onPress={() => navigation.replace('BusinessReviews', { placeId })}
         />
       </EmptyState>
-    </FormFallback>
+    </StateScreen>
   );
 }
 
 export function RemovalExplanation({ review }: { review: Review }) {
   const { t } = useTranslation('reviews');
-  const { linking } = useServices();
-  const { showError } = useToast();
-  const rulesUrl = useGetAppConfigQuery().data?.rulesUrl;
+  const openPolicyPage = useOpenPolicyPage();
   return (
-    <FormFallback>
+    <StateScreen leading="close">
       <EmptyState
         icon={faEyeSlash}
         tone="danger"
@@ -39,14 +35,12 @@ export function RemovalExplanation({ review }: { review: Review }) {
         message={t('removed.message')}
       >
         <RemovalBanner review={review} />
-        {rulesUrl && (
-          <Button
-            label={t('removed.rules')}
-            variant="plain"
-            onPress={() => linking.openUrl(rulesUrl).catch(showError)}
-          />
-        )}
+        <Button
+          label={t('removed.rules')}
+          variant="plain"
+          onPress={() => openPolicyPage('rulesUrl')}
+        />
       </EmptyState>
-    </FormFallback>
+    </StateScreen>
   );
 }

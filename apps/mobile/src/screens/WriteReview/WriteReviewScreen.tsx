@@ -1,8 +1,8 @@
 import { ErrorState } from '@dorobar/shared/components';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { useTranslation } from 'react-i18next';
-import { FormFallback } from '../../components/reviews/FormFallback';
 import { SignInPrompt } from '../../components/SignInPrompt';
+import { StateScreen } from '../../components/StateScreen';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { REVIEW_POINTS } from '../../store/reviewRules';
@@ -19,20 +19,20 @@ export function WriteReviewScreen({ route }: StackScreenProps<'WriteReview'>) {
 
   if (!userId) {
     return (
-      <FormFallback title={t('write')}>
+      <StateScreen title={t('write')} leading="close">
         <SignInPrompt
           icon={faStar}
           title={t('form.signInTitle')}
           message={t('empty.message', { points: REVIEW_POINTS })}
         />
-      </FormFallback>
+      </StateScreen>
     );
   }
   if (!target) {
     return (
-      <FormFallback>
+      <StateScreen leading="close">
         {error ? <ErrorState error={error} onRetry={refetch} /> : <ReviewFormSkeleton />}
-      </FormFallback>
+      </StateScreen>
     );
   }
   if (target.place.ownerId === userId) {

@@ -1,11 +1,11 @@
 import { inputLimits, type ReviewInput } from '@dorobar/shared/api';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { createTextSchema } from '@dorobar/shared/forms';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { z } from 'zod';
-import { createTextSchema } from '../../forms/textSchema';
+import { z } from 'zod/v3';
 import {
   draftInputChanged,
   selectReviewDraft,
@@ -34,7 +34,7 @@ export function useReviewForm(
 
   const form = useForm<ReviewInput>({
     defaultValues: { rating, text },
-    resolver: zodResolver(
+    resolver: standardSchemaResolver(
       z.object({
         rating: z.number().min(limits.rating.minimum, t('form.ratingRequired')),
         text: createTextSchema(limits.text, translateCommon),

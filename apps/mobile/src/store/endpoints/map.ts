@@ -5,7 +5,7 @@ import {
   type PlaceList,
   type PlaceSort,
 } from '@dorobar/shared/api';
-import type { Coordinates } from '../../services/location';
+import type { Coordinates } from '@dorobar/shared/geo';
 import type { MapBounds } from '../../services/map';
 import { api } from '../api';
 

@@ -1,5 +1,5 @@
 import { cursorPaging, type Coverage, type NeighborhoodList } from '@dorobar/shared/api';
-import type { Coordinates } from '../../services/location';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { api } from '../api';
 
 const neighborhoodsApi = api.injectEndpoints({

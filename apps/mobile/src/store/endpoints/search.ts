@@ -5,7 +5,7 @@ import {
   type PopularPlaceList,
   type SearchResult,
 } from '@dorobar/shared/api';
-import type { Coordinates } from '../../services/location';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { api } from '../api';
 import type { StoreDependencies } from '../types';
 

@@ -1,10 +1,8 @@
 import { toApiError, type ApiError } from '@dorobar/shared/api';
 import { isAxiosError } from 'axios';
 import { selectIsOnline } from '../slices/connectivity';
-import { accountDeleted } from '../slices/session';
 import type { AppThunk, StartListening } from '../types';
 import { attemptCounted, itemFailed } from './queueSlice';
-import { discardItem } from './queueThunks';
 import { selectNextItem } from './selectors';
 import { sendMessage } from './sendMessage';
 import { sendPhoto } from './sendPhoto';
@@ -16,10 +14,7 @@ const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const MAX_PHOTO_RETRIES = 3;
 
-/**
- * Sends the signed-in member's items one at a time, in order, whenever the device is online,
- * and discards the items of a deleted account.
- */
+/** Sends the signed-in member's items one at a time, in order, whenever the device is online. */
 export function listenForQueuedWrites(startListening: StartListening) {
   let isRunning = false;
   startListening({
@@ -35,14 +30,6 @@ export function listenForQueuedWrites(startListening: StartListening) {
         }
       }
       isRunning = false;
-    },
-  });
-
-  startListening({
-    actionCreator: accountDeleted,
-    effect: ({ payload: userId }, { dispatch, getState }) => {
-      const items = getState().queue.filter(item => item.userId === userId);
-      items.forEach(item => dispatch(discardItem(item)));
     },
   });
 }

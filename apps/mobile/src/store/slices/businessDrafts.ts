@@ -1,7 +1,6 @@
 import type { DayDraft } from '@dorobar/shared/hours';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DetailsValues } from '../../components/business/detailsSchema';
-import { accountDeleted } from './session';
 
 export interface RegistrationValues extends DetailsValues {
   hours: DayDraft[];
@@ -25,21 +24,15 @@ export const businessDraftsSlice = createSlice({
     ) {
       drafts[payload.userId] = payload.draft;
     },
-    businessDraftDeleted: deleteDraft,
+    businessDraftDeleted(drafts, { payload: userId }: PayloadAction<string>) {
+      delete drafts[userId];
+    },
   },
-  extraReducers: builder => builder.addCase(accountDeleted, deleteDraft),
   selectors: {
     selectBusinessDraft: (drafts, userId: string | undefined) =>
       userId ? drafts[userId] : undefined,
   },
 });
-
-function deleteDraft(
-  drafts: Record<string, BusinessDraft>,
-  { payload: userId }: PayloadAction<string>,
-) {
-  delete drafts[userId];
-}
 
 export const { businessDraftDeleted, businessDraftSaved } = businessDraftsSlice.actions;
 export const { selectBusinessDraft } = businessDraftsSlice.selectors;

@@ -1,7 +1,8 @@
 import type { Coverage } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { getDistanceMeters } from '../../geo/distance';
-import type { Coordinates, LocationPermission, Position } from '../../services/location';
+import type { LocationPermission, Position } from '../../services/location';
 
 const MIN_SEARCH_POINT_SHIFT_METERS = 100;
 

@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { accountDeleted } from './session';
 
 export interface MessageDraftKey {
   userId: string;
@@ -24,16 +23,16 @@ export const messageDraftsSlice = createSlice({
       const draft = drafts[payload.conversationId];
       drafts[payload.conversationId] = draft ? `${draft}\n${payload.text}` : payload.text;
     },
-  },
-  extraReducers: builder =>
-    builder.addCase(accountDeleted, (state, { payload: userId }) => {
+    messageDraftsDeleted(state, { payload: userId }: PayloadAction<string>) {
       delete state[userId];
-    }),
+    },
+  },
   selectors: {
     selectMessageDraft: (state, { userId, conversationId }: MessageDraftKey) =>
       state[userId]?.[conversationId] ?? '',
   },
 });
 
-export const { messageDraftAppended, messageDraftChanged } = messageDraftsSlice.actions;
+export const { messageDraftAppended, messageDraftChanged, messageDraftsDeleted } =
+  messageDraftsSlice.actions;
 export const { selectMessageDraft } = messageDraftsSlice.selectors;

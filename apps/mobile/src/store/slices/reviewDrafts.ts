@@ -1,6 +1,5 @@
 import type { ReviewInput } from '@dorobar/shared/api';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { accountDeleted } from './session';
 
 export interface ReviewDraftKey {
   userId: string;
@@ -43,10 +42,6 @@ export const reviewDraftsSlice = createSlice({
       delete drafts[payload.userId]?.[payload.placeId];
     },
   },
-  extraReducers: builder =>
-    builder.addCase(accountDeleted, (drafts, { payload: userId }) => {
-      delete drafts[userId];
-    }),
   selectors: {
     selectReviewDraft: (drafts, { userId, placeId }: ReviewDraftKey) => drafts[userId]?.[placeId],
   },

@@ -6,8 +6,6 @@ export const sessionStarted = createAction<Session>('session/started');
 /** Withholds the token, which closes the socket and pauses the queue, until sessionRestored. */
 export const sessionPaused = createAction('session/paused');
 export const sessionEnded = createAction('session/ended');
-/** Every slice deletes what it holds for this user ID. */
-export const accountDeleted = createAction<string>('session/accountDeleted');
 
 export const sessionSlice = createSlice({
   name: 'session',

@@ -6,7 +6,7 @@ import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldErrorText } from '../FieldErrorText';
+import { FieldErrorText } from '../../FieldErrorText';
 
 interface DayRowProps {
   day: DayDraft;

@@ -4,7 +4,7 @@ import { Fragment, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldErrorText } from '../FieldErrorText';
+import { FieldErrorText } from '../../FieldErrorText';
 import { DayEditor } from './DayEditor';
 import { DayRow } from './DayRow';
 

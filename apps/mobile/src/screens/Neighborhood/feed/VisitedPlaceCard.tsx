@@ -1,11 +1,11 @@
 import type { Place } from '@dorobar/shared/api';
 import { Icon, PlaceThumbnail, Text } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import { createThemedStyles, radii } from '@dorobar/shared/theme';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
 import { PlaceRatingLine } from '../../../components/PlaceRatingLine';
-import { getDistanceMeters } from '../../../geo/distance';
 import { useSearchOrigin } from '../../../hooks/useSearchOrigin';
 
 export function VisitedPlaceCard({ place }: { place: Place }) {

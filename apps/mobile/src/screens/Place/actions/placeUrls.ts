@@ -1,5 +1,5 @@
+import type { Coordinates } from '@dorobar/shared/geo';
 import type { AppServices } from '../../../services';
-import type { Coordinates } from '../../../services/location';
 
 export interface Destination extends Coordinates {
   name: string;

@@ -1,12 +1,11 @@
 import type { Place, PlaceDetail } from '@dorobar/shared/api';
 import { useFormatters } from '@dorobar/shared/format';
 import { useTranslation } from 'react-i18next';
+import { OSM_COPYRIGHT_URL } from '../../../geo/attribution';
 import { useToast } from '../../../hooks/useToast';
 import { useServices } from '../../../services';
 import { configApi } from '../../../store/endpoints/config';
 import { buildPhoneUrl, buildRideUrl, buildRouteUrls, hasRidePlaceholder } from './placeUrls';
-
-const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 /** The actions that pass a place to another app. */
 export function usePlaceLinks(place: Place & Pick<PlaceDetail, 'pageUrl'>) {

@@ -1,15 +1,15 @@
 import { isApiError, type Place } from '@dorobar/shared/api';
 import { useFormatters } from '@dorobar/shared/format';
+import type { Coordinates } from '@dorobar/shared/geo';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import { useErrorMessage } from '@dorobar/shared/i18n';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
 import { usePrompts } from '../../../components/PromptProvider';
-import { getDistanceMeters } from '../../../geo/distance';
 import { usePositionRequest } from '../../../hooks/usePositionRequest';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
-import type { Coordinates } from '../../../services/location';
 import { useCreateCheckInMutation } from '../../../store/endpoints/checkIns';
 import { selectIsOnline } from '../../../store/slices/connectivity';
 import type { RootState } from '../../../store/types';

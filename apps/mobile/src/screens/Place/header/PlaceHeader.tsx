@@ -1,6 +1,7 @@
 import type { Place, PlaceViewer } from '@dorobar/shared/api';
 import { Banner, Button, Stars, Text } from '@dorobar/shared/components';
 import { useFormatters } from '@dorobar/shared/format';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import { createThemedStyles, radii, SCREEN_MARGIN } from '@dorobar/shared/theme';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { faStore } from '@fortawesome/free-solid-svg-icons/faStore';
@@ -9,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PlaceOpenState } from '../../../components/PlaceOpenState';
-import { getDistanceMeters } from '../../../geo/distance';
 import { useSearchOrigin } from '../../../hooks/useSearchOrigin';
 import { useAppNavigation } from '../../../navigation/types';
 import { PlaceActions } from '../actions/PlaceActions';

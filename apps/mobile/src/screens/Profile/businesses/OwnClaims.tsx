@@ -1,14 +1,12 @@
 import { flattenPages, type Claim } from '@dorobar/shared/api';
-import { Badge, Banner, Button, Divider } from '@dorobar/shared/components';
-import { SCREEN_MARGIN } from '@dorobar/shared/theme';
+import { Badge, Button, Divider } from '@dorobar/shared/components';
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ModerationNotice } from '../../../components/business/StatusNotice';
 import type { PagedQuery } from '../../../components/PagedList';
+import { RetryBanner } from '../../../components/RetryBanner';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { StatusRow } from './StatusRow';
 
@@ -36,15 +34,10 @@ export function OwnClaims({ query, showsError }: OwnClaimsProps) {
         />
       )}
       {showsError && query.error !== undefined && (
-        <Banner
-          icon={faTriangleExclamation}
-          message={t('list.claimsFailed')}
-          action={{
-            label: t('common:actions.retry'),
-            isBusy: query.isFetching,
-            onPress: query.refetch,
-          }}
-          style={styles.banner}
+        <RetryBanner
+          error={t('list.claimsFailed')}
+          isBusy={query.isFetching}
+          onRetry={query.refetch}
         />
       )}
     </>
@@ -79,8 +72,4 @@ const OwnClaimRow = memo(function OwnClaimRow({ claim }: { claim: Claim }) {
       <Divider />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: 12 },
 });

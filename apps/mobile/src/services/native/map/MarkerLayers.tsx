@@ -1,4 +1,6 @@
 import type { MapCluster, MapPin } from '@dorobar/shared/api';
+import type { Coordinates } from '@dorobar/shared/geo';
+import { getDistanceMeters } from '@dorobar/shared/geo';
 import { useLanguage } from '@dorobar/shared/i18n';
 import { useTheme } from '@dorobar/shared/theme';
 import {
@@ -9,8 +11,6 @@ import {
   type SymbolLayerStyle,
 } from '@rnmapbox/maps';
 import type { ComponentProps } from 'react';
-import { getDistanceMeters } from '../../../geo/distance';
-import type { Coordinates } from '../../location';
 import { MARKER_BORDER_WIDTH, markerRadii, type MapMarkerProps } from '../../map';
 import { buildDigitShape, buildPinShape, buildPointShape } from './markerShapes';
 

@@ -1,7 +1,7 @@
 import type { Language, MapCluster, MapPin } from '@dorobar/shared/api';
 import { localizeDigits } from '@dorobar/shared/format';
+import type { Coordinates } from '@dorobar/shared/geo';
 import { categoryAppearances } from '@dorobar/shared/theme';
-import type { Coordinates } from '../../location';
 
 const DIGIT_WIDTH = 7.5;
 

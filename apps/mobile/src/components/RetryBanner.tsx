@@ -5,20 +5,28 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-/** A failed request for more items, shown beside those that are loaded. */
-export function RetryBanner({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+interface RetryBannerProps {
+  /** A failed request's error, or text that is already translated. */
+  error: unknown;
+  isBusy?: boolean;
+  onRetry: () => void;
+}
+
+/** A failed request, shown beside the content that is loaded. */
+export function RetryBanner({ error, isBusy, onRetry }: RetryBannerProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+
   return (
     <Banner
       icon={faTriangleExclamation}
       message={getErrorMessage(error)}
-      action={{ label: t('actions.retry'), onPress: onRetry }}
+      action={{ label: t('actions.retry'), isBusy, onPress: onRetry }}
       style={styles.banner}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: 4 },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: 4 },
 });

@@ -1,1 +1,0 @@
-export { FormTextField } from '@dorobar/shared/forms';

@@ -1,1 +1,0 @@
-export { createTextSchema } from '@dorobar/shared/forms';

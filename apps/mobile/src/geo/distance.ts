@@ -1,1 +1,0 @@
-export { getDistanceMeters } from '@dorobar/shared/geo';
