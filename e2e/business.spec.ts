@@ -1,6 +1,7 @@
 import type { Correction, PlaceDetail } from '@dorobar/shared/api';
 import type { Page } from '@playwright/test';
-import { getVisibleText } from './support/locators';
+import { fetchPlace } from './support/content';
+import { clickButtons, fillField, getVisibleText, selectOption } from './support/locators';
 import { listDeviceEvents } from './support/preview';
 import { callApi, repeatDaily } from './support/server';
 import { test as baseTest, expect } from './support/test';
@@ -22,42 +23,26 @@ const test = baseTest.extend<{ business: { page: Page; place: PlaceDetail } }>({
   },
 });
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function selectOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-function fillLastField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).last().fill(text);
-}
-
-function fetchPlace({ id }: PlaceDetail) {
-  return callApi<PlaceDetail>('GET', `/places/${id}`);
-}
-
 test('an edited menu is stored in its new order', async ({ business: { page, place } }) => {
-  await clickButton(page, /^Menu/);
-  await clickButton(page, /^Tea/);
-  await fillLastField(page, 'Price (rial)', '350,000');
-  await clickButton(page, 'Add item');
-  await fillLastField(page, 'Item name', 'Latte');
-  await fillLastField(page, 'Price (rial)', '۱۲۰۰۰۰۰');
-  await clickButton(page, /^Cake/);
-  await clickButton(page, 'Delete');
-  await clickButton(page, 'Delete item');
-  await clickButton(page, 'Move Latte up');
+  await clickButtons(page, /^Menu/);
+  await clickButtons(page, /^Tea/);
+  await fillField(page, 'Price (rial)', '350,000');
+  await clickButtons(page, 'Add item');
+  await fillField(page, 'Item name', 'Latte');
+  await fillField(page, 'Price (rial)', '۱۲۰۰۰۰۰');
+  await clickButtons(page, /^Cake/);
+  await clickButtons(page, 'Delete');
+  await clickButtons(page, 'Delete item');
+  await clickButtons(page, 'Move Latte up');
   await expect(page.getByTestId('menu-item')).toHaveText([
     'Latte1,200,000 rial',
     'Tea350,000 rial',
   ]);
 
-  await clickButton(page, 'Save');
+  await clickButtons(page, 'Save');
 
   await expect(getVisibleText(page, 'Menu saved')).toBeVisible();
-  expect((await fetchPlace(place)).menuItems).toMatchObject([
+  expect((await fetchPlace(place.id)).menuItems).toMatchObject([
     { name: 'Latte', price: 1_200_000 },
     { name: 'Tea', price: 350_000 },
   ]);
@@ -66,22 +51,22 @@ test('an edited menu is stored in its new order', async ({ business: { page, pla
 test('edited hours are stored with split shifts and a closed day', async ({
   business: { page, place },
 }) => {
-  await clickButton(page, /^Opening hours/);
-  await clickButton(page, /^Saturday/);
-  await clickButton(page, 'Closes: pick a time');
+  await clickButtons(page, /^Opening hours/);
+  await clickButtons(page, /^Saturday/);
+  await clickButtons(page, 'Closes: pick a time');
   await selectOption(page, '13:30');
-  await clickButton(page, 'Add a shift');
-  await fillLastField(page, 'Opens', '۱۸');
-  await fillLastField(page, 'Closes', '130');
+  await clickButtons(page, 'Add a shift');
+  await fillField(page, 'Opens', '۱۸');
+  await fillField(page, 'Closes', '130');
   await expect(getVisibleText(page, 'next day')).toBeVisible();
-  await clickButton(page, 'Copy to all days');
-  await clickButton(page, /^Friday/);
+  await clickButtons(page, 'Copy to all days');
+  await clickButtons(page, /^Friday/);
   await selectOption(page, 'Closed');
 
-  await clickButton(page, 'Save');
+  await clickButtons(page, 'Save');
 
   await expect(getVisibleText(page, 'Changes saved')).toBeVisible();
-  expect((await fetchPlace(place)).hours).toMatchObject([
+  expect((await fetchPlace(place.id)).hours).toMatchObject([
     ...[0, 1, 2, 3, 4, 5].flatMap(weekday => [
       { weekday, opens: '09:00', closes: '13:30', closed: false },
       { weekday, opens: '18:00', closes: '01:30', closed: false },
@@ -94,9 +79,9 @@ test('a temporary closure lasts until the owner reopens', async ({
   business: { page, place },
   request,
 }) => {
-  await clickButton(page, /^Temporary closure/);
+  await clickButtons(page, /^Temporary closure/);
   await selectOption(page, 'In a week');
-  await clickButton(page, /^Close until/);
+  await clickButtons(page, /^Close until/);
 
   await expect(getVisibleText(page, 'Marked as temporarily closed')).toBeVisible();
   expect(
@@ -105,11 +90,11 @@ test('a temporary closure lasts until the owner reopens', async ({
     ).text(),
   ).toContain('Temporarily closed');
 
-  await clickButton(page, /Closed, reopens/);
-  await clickButton(page, 'Reopen now');
+  await clickButtons(page, /Closed, reopens/);
+  await clickButtons(page, 'Reopen now');
 
   await expect(getVisibleText(page, 'For holidays, repairs or a break')).toBeVisible();
-  expect((await fetchPlace(place)).reopensOn).toBeUndefined();
+  expect((await fetchPlace(place.id)).reopensOn).toBeUndefined();
 });
 
 test('the 30-day figures count a check-in, a review and a save', async ({
@@ -139,8 +124,8 @@ test('the QR code and the printable poster load', async ({
   business: { page, place },
   request,
 }) => {
-  await clickButton(page, 'Web page');
-  await clickButton(page, /^Printable poster/);
+  await clickButtons(page, 'Web page');
+  await clickButtons(page, /^Printable poster/);
 
   await expect(page.getByAltText('QR code of your web page')).not.toHaveJSProperty(
     'naturalWidth',
@@ -154,18 +139,18 @@ test('a member adds missing hours as a correction', async ({ area, openApp }) =>
   const place = await area.createPlace({ name: 'Aftab Bakery' });
   const moderator = await area.createMember({ role: 'moderator' });
   const page = await openApp({ session: await area.createMember(), path: `/places/${place.id}` });
-  await clickButton(page, 'Add hours');
-  await fillLastField(page, 'Opens', '6');
-  await fillLastField(page, 'Closes', '2130');
-  await clickButton(page, 'Copy to all days');
+  await clickButtons(page, 'Add hours');
+  await fillField(page, 'Opens', '6');
+  await fillField(page, 'Closes', '2130');
+  await clickButtons(page, 'Copy to all days');
   const response = page.waitForResponse(
     candidate => candidate.url().endsWith('/corrections') && candidate.status() === 201,
   );
 
-  await clickButton(page, 'Send suggestion');
+  await clickButtons(page, 'Send suggestion');
 
   await expect(getVisibleText(page, 'Thank you!')).toBeVisible();
   const correction: Correction = await (await response).json();
   await callApi('POST', `/moderation/corrections/${correction.id}/apply`, undefined, moderator);
-  expect((await fetchPlace(place)).hours).toEqual(repeatDaily('06:00', '21:30'));
+  expect((await fetchPlace(place.id)).hours).toEqual(repeatDaily('06:00', '21:30'));
 });

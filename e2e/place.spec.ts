@@ -46,11 +46,11 @@ test('acceptance 12: only a food place has a Menu section', async ({ area, openA
     ownerId: owner.user.id,
   });
   const gym = await area.createPlace({ name: 'Iron Gym', categoryId: 'gym' });
-  const items = [
+  const menuItems = [
     { name: 'Tahchin', price: 4_200_000 },
     { name: 'Doogh', price: 450_000 },
   ];
-  await callApi('PUT', `/businesses/${restaurant.id}/menu`, { items }, owner);
+  await callApi('PUT', `/businesses/${restaurant.id}/menu`, { menuItems }, owner);
 
   const page = await openApp({ path: `/places/${restaurant.id}` });
 

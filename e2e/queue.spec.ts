@@ -1,6 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto';
 import type { Message, Place, Review, Session, Thread } from '@dorobar/shared/api';
 import type { Page, Route } from '@playwright/test';
+import { createHash, randomUUID } from 'node:crypto';
 import type { MessageWrite, QueueItem, ReviewWrite } from '../apps/mobile/src/store/queue/types';
 import { apiUrl, previewUrl } from './support/addresses';
 import { callApi } from './support/server';
@@ -101,7 +101,7 @@ async function drainQueue(page: Page) {
       await page.goto('/inbox');
     }
     await page.clock.fastForward(CLOCK_STEP_MS);
-  } while ((await readQueue(page)).some(item => !item.error));
+  } while (await hasPendingItems(page));
   return injectedFaults;
 }
 

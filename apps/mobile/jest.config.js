@@ -16,6 +16,11 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/../shared/src'],
   resolver: 'react-native-reanimated/jest/resolver',
+  // Metro resolves this source too. The worklets plugin does not recognize the compiled gestures.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],
   transform: {

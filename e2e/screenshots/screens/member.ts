@@ -1,15 +1,10 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { PHOTO_PATH } from '../../support/content';
-import { clickButtons, clickTab } from '../../support/locators';
+import { clickButtons, clickTab, fillField } from '../../support/locators';
 import { callApi } from '../../support/server';
 import { allStates, listStates, type Screen } from './types';
 
 type Steps = NonNullable<Screen['performSteps']>;
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name }).fill(text);
-}
 
 const fillReview: Steps = async (page, { app, reviews }) => {
   await page.getByRole('radio').nth(3).click();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 
-const SEARCH_DEBOUNCE_MS = 150;
+export const SEARCH_DEBOUNCE_MS = 150;
 
 /** The trimmed text of a search field once typing pauses. A cleared field applies at once. */
 export function useDebouncedSearchText(text: string): string {

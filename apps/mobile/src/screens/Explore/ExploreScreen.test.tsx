@@ -1,3 +1,4 @@
+import { SEARCH_DEBOUNCE_MS } from '@dorobar/shared/forms';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { FakeFailure } from '../../../dev/fakes/api';
@@ -10,8 +11,6 @@ import { navigationRef } from '../../navigation/navigationRef';
 
 // Every render of a row renders this child, so its calls count the row renders.
 jest.mock('../../components/PlaceRatingLine', () => ({ PlaceRatingLine: jest.fn(() => null) }));
-
-const DEBOUNCE_MS = 250;
 
 function buildResult(name, overrides = {}) {
   const place = buildPlace({ name, distanceMeters: 320 });
@@ -28,7 +27,7 @@ const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durati
 
 async function searchFor(text) {
   fireEvent.changeText(getSearchField(), text);
-  await advanceTime(DEBOUNCE_MS);
+  await advanceTime(SEARCH_DEBOUNCE_MS);
 }
 
 /** Opens Explore on one nearby place. responder answers every later search. */
@@ -58,7 +57,7 @@ describe('search', () => {
     const { listSearches } = await openExplore();
 
     fireEvent.changeText(getSearchField(), 'k');
-    await advanceTime(DEBOUNCE_MS - 50);
+    await advanceTime(SEARCH_DEBOUNCE_MS - 50);
     await searchFor('kebab ');
 
     await screen.findByText('Match');
@@ -96,7 +95,7 @@ describe('search', () => {
     await screen.findByText('Newer');
 
     slowResponse.resolve(buildResult('Earlier'));
-    await advanceTime(DEBOUNCE_MS);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
 
     expect(screen.getByText('Newer')).toBeOnTheScreen();
     expect(screen.queryByText('Earlier')).not.toBeOnTheScreen();

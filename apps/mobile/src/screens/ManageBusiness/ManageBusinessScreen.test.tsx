@@ -130,7 +130,7 @@ describe('menu', () => {
       user: { ...owner, language: 'fa' },
       device: { language: 'fa' },
     });
-    await pressLabel(/بالا بردن .Cake/);
+    await pressLabel(/بالا بردن .*Cake/);
 
     await pressText('ذخیره');
 
