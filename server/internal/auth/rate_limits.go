@@ -20,10 +20,10 @@ func (s *Service) limitClientRate(ctx context.Context, limitName, clientIP strin
 		subject = netip.PrefixFrom(address, ipv6SubscriberPrefixBits).Masked().String()
 	}
 	limit := ratelimit.Limit{Name: limitName, Count: s.settings.RateLimits.SignInsPerHourPerIP, Period: time.Hour}
-	return s.limitRate(ctx, limit, subject)
+	return s.limiter.CountRequest(ctx, limit, s.hashSubject(subject))
 }
 
-// limitRate hashes subject, so that Redis holds no email or IP address.
-func (s *Service) limitRate(ctx context.Context, limit ratelimit.Limit, subject string) error {
-	return s.limiter.CountRequest(ctx, limit, hex.EncodeToString(s.computeHMAC("rate-limit", subject)))
+// hashSubject keeps email and IP addresses out of Redis.
+func (s *Service) hashSubject(subject string) string {
+	return hex.EncodeToString(s.computeHMAC("rate-limit", subject))
 }

@@ -3,7 +3,9 @@ package auth_test
 import (
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -23,6 +25,40 @@ func TestReplicasShareFiveRequestsPerHourPerAddress(t *testing.T) {
 	assert.NotEmpty(t, response.Header.Get("Retry-After"))
 	assert.Len(t, server.Mailbox.ListEmails(testEmail), 5)
 	postCodeRequest(replica.Visitor, "other@dorobar.test").RequireStatus(http.StatusAccepted)
+}
+
+func TestEachCodeCountsTowardAddressLimitForOneHour(t *testing.T) {
+	server := testutil.StartServer(t)
+
+	var statuses []int
+	for _, minute := range []time.Duration{0, 30, 30, 30, 30, 59, 61, 89, 91} {
+		server.Clock.Set(testutil.StartTime.Add(minute * time.Minute))
+		statuses = append(statuses, postCodeRequest(server.Visitor, testEmail).Status)
+	}
+
+	assert.Equal(t, []int{202, 202, 202, 202, 202, 429, 202, 429, 202}, statuses)
+}
+
+func TestRetryAfterEndsOneHourAfterOldestCode(t *testing.T) {
+	server := testutil.StartServer(t)
+	for range 5 {
+		server.Visitor.RequestCode(testEmail)
+		server.Clock.Advance(10 * time.Minute)
+	}
+
+	assert.Equal(t, "600", postCodeRequest(server.Visitor, testEmail).Header.Get("Retry-After"))
+}
+
+func TestConcurrentRequestsSendFiveCodes(t *testing.T) {
+	server := testutil.StartServer(t)
+
+	var requests sync.WaitGroup
+	for range 12 {
+		requests.Go(func() { postCodeRequest(server.Visitor, testEmail) })
+	}
+	requests.Wait()
+
+	assert.Len(t, server.Mailbox.ListEmails(testEmail), 5)
 }
 
 func TestIPLimitIgnoresForwardedHeaderOfUntrustedClient(t *testing.T) {

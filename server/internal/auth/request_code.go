@@ -38,16 +38,13 @@ func (s *Service) RequestCode(ctx context.Context, request SignInRequest) error 
 	if err := s.limitClientRate(ctx, "code-requests", request.ClientIP); err != nil {
 		return err
 	}
-	if err := s.limitRate(ctx, emailLimit, email); err != nil {
-		return err
-	}
 	code, err := generateCode()
 	if err != nil {
 		return err
 	}
 	// Sending comes first, so that an SMTP failure leaves the earlier code usable
 	// and a slow SMTP server holds no database connection.
-	if err := s.mailSender.SendMessage(ctx, buildCodeMessage(email, code, request.Language)); err != nil {
+	if err := s.sendWithinLimit(ctx, buildCodeMessage(email, code, request.Language)); err != nil {
 		return err
 	}
 	// The mailed code must work even if the client has disconnected.
@@ -56,6 +53,19 @@ func (s *Service) RequestCode(ctx context.Context, request SignInRequest) error 
 		CodeHash:  s.hashCode(email, code),
 		ExpiresAt: s.clock.Now().Add(codeLifetimeMinutes * time.Minute),
 	}).Error
+}
+
+// sendWithinLimit counts only the messages that were sent, so that retries during an SMTP outage lock no address out.
+func (s *Service) sendWithinLimit(ctx context.Context, message mail.Message) error {
+	reservation, err := s.limiter.ReserveRequest(ctx, emailLimit, s.hashSubject(message.To), s.clock.Now())
+	if err != nil {
+		return err
+	}
+	if err := s.mailSender.SendMessage(ctx, message); err != nil {
+		s.limiter.CancelReservation(ctx, reservation)
+		return err
+	}
+	return nil
 }
 
 func generateCode() (string, error) {
