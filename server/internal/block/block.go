@@ -29,7 +29,7 @@ var blockOrder = paging.TimeOrder[model.Block]{
 
 // ListBlocks returns the blocks of blockerID, newest first, with Blocked and Place loaded.
 func (s *Service) ListBlocks(ctx context.Context, blockerID uuid.UUID, request paging.Request) (paging.Page[model.Block], error) {
-	return blockOrder.FindPage(s.db.WithContext(ctx).Preload("Blocked").Preload("Place").Where("blocker_id = ?", blockerID), request)
+	return blockOrder.FindPageInSnapshot(s.db.WithContext(ctx).Preload("Blocked").Preload("Place").Where("blocker_id = ?", blockerID), request)
 }
 
 // BlockUser blocks blockedID. The optional placeID is a business of that user, which then names the block.

@@ -29,7 +29,7 @@ func (s *Service) ListOwnClaims(ctx context.Context, userID uuid.UUID, request p
 
 // ListPendingClaims returns the moderators' queue, oldest first, with each Place and User.
 func (s *Service) ListPendingClaims(ctx context.Context, request paging.Request) (paging.Page[model.Claim], error) {
-	return oldestFirst.FindPage(s.db.WithContext(ctx).Preload("Place").Preload("User").Where("status = 'pending'"), request)
+	return oldestFirst.FindPageInSnapshot(s.db.WithContext(ctx).Preload("Place").Preload("User").Where("status = 'pending'"), request)
 }
 
 func getSortKey(claim model.Claim) paging.TimeKey {

@@ -13,22 +13,9 @@ import (
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/moderation"
 	"dorobar.app/server/internal/notification"
-	"dorobar.app/server/internal/paging"
 	"dorobar.app/server/internal/place"
 	"dorobar.app/server/internal/user"
 )
-
-var oldestFirst = paging.TimeOrder[model.Correction]{
-	TimeColumn:    "created_at",
-	IDColumn:      "id",
-	IsOldestFirst: true,
-	GetKey:        func(row model.Correction) paging.TimeKey { return paging.TimeKey{Time: row.CreatedAt, ID: row.ID} },
-}
-
-// ListPendingCorrections returns the moderators' queue, oldest first, with each Place and User.
-func (s *Service) ListPendingCorrections(ctx context.Context, request paging.Request) (paging.Page[model.Correction], error) {
-	return oldestFirst.FindPage(s.db.WithContext(ctx).Preload("Place").Preload("User").Where("status = 'pending'"), request)
-}
 
 // ApplyCorrection changes the place as suggested, or hides it when it has closed.
 // Either marks the place as curated, so later imports keep the change.

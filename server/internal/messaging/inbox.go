@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"dorobar.app/server/internal/database"
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/paging"
 )
@@ -25,12 +26,14 @@ func (s *Service) ListThreads(ctx context.Context, viewerID uuid.UUID, placeID *
 	if placeID != nil {
 		query = query.Where("place_id = ?", *placeID)
 	}
-	return inboxOrder.FindPage(query, request)
+	return inboxOrder.FindPageInSnapshot(query, request)
 }
 
 // GetThread returns a thread of viewerID with its associations.
 func (s *Service) GetThread(ctx context.Context, viewerID, threadID uuid.UUID) (model.ThreadView, error) {
-	return findView(s.db.WithContext(ctx).Scopes(loadViewDetails), viewerID, threadID)
+	return database.ReadSnapshot(s.db.WithContext(ctx), func(tx *gorm.DB) (model.ThreadView, error) {
+		return findView(tx.Scopes(loadViewDetails), viewerID, threadID)
+	})
 }
 
 // CountUnreadMessages returns the number of unread messages in the threads of viewerID.

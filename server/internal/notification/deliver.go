@@ -2,11 +2,9 @@ package notification
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/paging"
@@ -73,14 +71,9 @@ func (s *Service) deliverNotification(ctx context.Context, notificationID string
 	return s.hub.SendEvent(ctx, realtime.Event{Type: realtime.PushSent, UserID: row.UserID, Push: new(renderPush(row))})
 }
 
-// listDeliverable loads notifications with the rows that their text needs. It reads one
-// snapshot, so that a concurrent deletion cannot leave an association nil.
-func (s *Service) listDeliverable(ctx context.Context, request paging.Request, condition string, argument any) (page paging.Page[model.Notification], err error) {
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		query := tx.Preload("User").Preload("Place").Preload("Review.User").Preload("Message.Thread.User").
-			Where(condition, argument).Where(deliverableCondition)
-		page, err = pendingOrder.FindPage(query, request)
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return page, err
+// listDeliverable loads notifications with the rows that their text needs.
+func (s *Service) listDeliverable(ctx context.Context, request paging.Request, condition string, argument any) (paging.Page[model.Notification], error) {
+	query := s.db.WithContext(ctx).Preload("User").Preload("Place").Preload("Review.User").Preload("Message.Thread.User").
+		Where(condition, argument).Where(deliverableCondition)
+	return pendingOrder.FindPageInSnapshot(query, request)
 }

@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"dorobar.app/server/internal/database"
 )
 
 // The years that a cursor issued by this server can have.
@@ -28,6 +30,11 @@ type TimeOrder[Item any] struct {
 	IDColumn      string
 	IsOldestFirst bool
 	GetKey        func(Item) TimeKey
+}
+
+// FindPageInSnapshot is FindPage for a query that preloads rows which a concurrent request can delete, such as users.
+func (o TimeOrder[Item]) FindPageInSnapshot(query *gorm.DB, request Request) (Page[Item], error) {
+	return database.ReadSnapshot(query, func(tx *gorm.DB) (Page[Item], error) { return o.FindPage(tx, request) })
 }
 
 // FindPage returns the requested page of query's rows.

@@ -2,12 +2,12 @@ package report
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"dorobar.app/server/internal/database"
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/paging"
 )
@@ -34,21 +34,19 @@ type Group struct {
 type groupsByTarget map[model.ReportTarget]*Group
 
 // ListGroups returns the targets that have open reports, in the order of their oldest one.
-func (s *Service) ListGroups(ctx context.Context, request paging.Request) (page paging.Page[Group], err error) {
+func (s *Service) ListGroups(ctx context.Context, request paging.Request) (paging.Page[Group], error) {
 	// One snapshot keeps the queries consistent while targets are deleted or resolved.
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return database.ReadSnapshot(s.db.WithContext(ctx), func(tx *gorm.DB) (paging.Page[Group], error) {
 		oldestReports, err := queueOrder.FindPage(tx.Where(`status = 'open' AND id = (
 			SELECT id FROM reports AS sibling
 			WHERE status = 'open' AND target_id = reports.target_id AND target_type = reports.target_type
 			ORDER BY created_at, id LIMIT 1)`), request)
 		if err != nil {
-			return err
+			return paging.Page[Group]{}, err
 		}
-		page.NextCursor = oldestReports.NextCursor
-		page.Items, err = loadGroups(tx, oldestReports.Items)
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return page, err
+		groups, err := loadGroups(tx, oldestReports.Items)
+		return paging.Page[Group]{Items: groups, NextCursor: oldestReports.NextCursor}, err
+	})
 }
 
 // loadGroups returns the group of each report's target, in the same order.

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"dorobar.app/server/internal/apperror"
+	"dorobar.app/server/internal/database"
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/paging"
 	"dorobar.app/server/internal/place"
@@ -50,7 +51,11 @@ func (s *Service) ListPlaceReviews(
 	}
 	// The status is a literal so that a prepared statement's generic plan can use the partial indexes.
 	query := db.Scopes(PreloadContent, user.ExcludeBlocked(viewer, "user_id")).Where("place_id = ? AND status = 'visible'", placeID)
-	switch filter {
+	return database.ReadSnapshot(query, func(tx *gorm.DB) (paging.Page[model.Review], error) { return filter.findPage(tx, request) })
+}
+
+func (f Filter) findPage(query *gorm.DB, request paging.Request) (paging.Page[model.Review], error) {
+	switch f {
 	case FilterVisited:
 		return newestOrder.FindPage(query.Where("is_visited"), request)
 	case FilterWithPhotos:
@@ -67,11 +72,12 @@ func (s *Service) ListPlaceReviews(
 // ListOwnReviews returns the reviews of approved places by authorID, removed ones included, each with its Place.
 func (s *Service) ListOwnReviews(ctx context.Context, authorID uuid.UUID, request paging.Request) (paging.Page[model.Review], error) {
 	query := s.db.WithContext(ctx).Scopes(PreloadContent, place.PreloadApproved("reviews.place_id")).Where("user_id = ?", authorID)
-	return newestOrder.FindPage(query, request)
+	return newestOrder.FindPageInSnapshot(query, request)
 }
 
 func findWithContent(query *gorm.DB, reviewID uuid.UUID) (model.Review, error) {
-	var review model.Review
-	err := query.Scopes(PreloadContent).Take(&review, "id = ?", reviewID).Error
-	return review, err
+	return database.ReadSnapshot(query, func(tx *gorm.DB) (review model.Review, err error) {
+		err = tx.Scopes(PreloadContent).Take(&review, "id = ?", reviewID).Error
+		return review, err
+	})
 }

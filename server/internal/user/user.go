@@ -23,14 +23,3 @@ func FindWithHome(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
 	err := tx.Preload("HomeNeighborhood.City").Take(&user, "id = ?", userID).Error
 	return user, err
 }
-
-// ExcludeBlocked is a GORM scope that drops rows whose authorColumn is a user that viewer blocked.
-// It does nothing for a visitor, whose viewer is nil.
-func ExcludeBlocked(viewer *model.User, authorColumn string) func(*gorm.DB) *gorm.DB {
-	return func(query *gorm.DB) *gorm.DB {
-		if viewer == nil {
-			return query
-		}
-		return query.Where(authorColumn+" NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = ?)", viewer.ID)
-	}
-}
