@@ -6,9 +6,9 @@ import (
 	"dorobar.app/server/api"
 )
 
-// mediaCacheControl lets a device keep an image for a week, since a key's content never changes.
+// mediaCacheControl bounds how long a device that has loaded an image can show it after its removal.
 // Shared caches must not store it: they would serve it after its removal, or without the token that it needs.
-const mediaCacheControl = "private, max-age=604800, immutable"
+const mediaCacheControl = "private, max-age=600"
 
 func (s *Server) ListPlacePhotos(ctx context.Context, request api.ListPlacePhotosRequestObject) (api.ListPlacePhotosResponseObject, error) {
 	page, err := s.Photos.ListPlacePhotos(ctx, request.ID, getViewer(ctx), toPageRequest(request.Params.Cursor, request.Params.Limit))

@@ -43,6 +43,17 @@ func GetRequest(ctx context.Context) (Request, bool) {
 	return request, ok
 }
 
+// IsReplay reports whether the write of ctx has already committed, so that RunTransaction will not run its operation.
+func IsReplay(ctx context.Context, db *gorm.DB) (bool, error) {
+	request, ok := GetRequest(ctx)
+	if !ok {
+		return false, nil
+	}
+	var recordCount int64
+	err := db.WithContext(ctx).Model(&idempotencyRecord{}).Where("user_id = ? AND key = ?", request.UserID, request.Key).Count(&recordCount).Error
+	return recordCount > 0, err
+}
+
 // RunTransaction runs operation in a transaction. When ctx has a Request, it stores the result
 // as JSON in the same transaction, and a replay returns that result without running operation.
 // Results are kept indefinitely, so they must not hold another user's data.

@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"dorobar.app/server/internal/apperror"
+	"dorobar.app/server/internal/idempotency"
 	"dorobar.app/server/internal/jobs"
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/storage"
@@ -48,7 +49,11 @@ func (s *Service) OpenMedia(ctx context.Context, key string, viewer *model.User)
 
 // storeImage processes content and writes it with its thumbnail. The files are deleted
 // after referenceCheckDelay unless the caller has stored a row with their key.
+// For a replayed request, whose transaction will not run, it stores nothing and returns the zero value.
 func (s *Service) storeImage(ctx context.Context, content []byte) (storedImage, error) {
+	if isReplay, err := idempotency.IsReplay(ctx, s.db); isReplay || err != nil {
+		return storedImage{}, err
+	}
 	processed, err := s.processImage(ctx, content)
 	if err != nil {
 		return storedImage{}, err

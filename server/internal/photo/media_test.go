@@ -19,12 +19,12 @@ func setAvatar(client *testutil.Client, content []byte) (avatarURL string) {
 	return *testutil.Decode[api.User](client.SendFile(http.MethodPut, "/me/avatar", content, nil), http.StatusOK).AvatarURL
 }
 
-func TestMediaIsCacheableOnlyOnTheDevice(t *testing.T) {
+func TestMediaIsCacheableOnlyOnTheDeviceForTenMinutes(t *testing.T) {
 	f := startFixture(t)
 
 	response := f.Visitor.Get(f.uploadReviewPhoto().URL)
 
-	assert.Equal(t, "private, max-age=604800, immutable", response.Header.Get("Cache-Control"))
+	assert.Equal(t, "private, max-age=600", response.Header.Get("Cache-Control"))
 }
 
 func TestDeletedOrRemovedPhotoIsNotFoundBeforeItsFilesAreDeleted(t *testing.T) {
@@ -64,6 +64,17 @@ func TestReplayedUploadLeavesOnlyTheReferencedFiles(t *testing.T) {
 	f.processJobs()
 
 	assert.ElementsMatch(t, []string{uploaded.StorageKey, storage.GetThumbnailKey(uploaded.StorageKey)}, f.listMediaFiles())
+}
+
+func TestFilesOfUploadWhoseTransactionFailedAreDeleted(t *testing.T) {
+	f := startFixture(t)
+	require.NoError(t, f.DB.Exec("ALTER TABLE photos ADD CHECK (false)").Error)
+	f.owner.PostPhoto(f.placeID, nil).RequireStatus(http.StatusInternalServerError)
+	require.Len(t, f.listMediaFiles(), 2)
+
+	f.processJobs()
+
+	assert.Empty(t, f.listMediaFiles())
 }
 
 func TestEveryKindOfDeletionDeletesTheFiles(t *testing.T) {
