@@ -26,7 +26,9 @@ import (
 
 const (
 	statementTimeout = "10s"
-	redisTimeout     = time.Second
+	// idleTransactionTimeout releases the row locks of a replica that froze or lost its network in a transaction.
+	idleTransactionTimeout = "2min"
+	redisTimeout           = time.Second
 )
 
 // App is a wired server.
@@ -83,7 +85,9 @@ func (a *App) openDependencies(ctx context.Context) (err error) {
 }
 
 func (a *App) openPool(poolName string, plannerSettings map[string]string) (*gorm.DB, error) {
-	runtimeParams := map[string]string{"statement_timeout": statementTimeout, "jit": "off"}
+	runtimeParams := map[string]string{
+		"statement_timeout": statementTimeout, "idle_in_transaction_session_timeout": idleTransactionTimeout, "jit": "off",
+	}
 	maps.Copy(runtimeParams, plannerSettings)
 	db, err := database.Open(database.Options{
 		Settings: a.settings.Database, Clock: a.clock, Logger: a.logger, RuntimeParams: runtimeParams,

@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"net/url"
+	"time"
 
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob" // Registers file://.
@@ -14,6 +15,10 @@ import (
 	"dorobar.app/server/internal/apperror"
 	"dorobar.app/server/internal/jobs"
 )
+
+// writeTimeout makes an upload fail with a 503 soon after the store stops responding.
+// The request's own timeout is long, because it includes receiving the file.
+const writeTimeout = 10 * time.Second
 
 // Store is the media store. Its failures wrap apperror.ErrUnavailable.
 type Store struct {
@@ -39,6 +44,8 @@ func Open(ctx context.Context, storageURL string) (*Store, error) {
 
 // WriteObject stores a JPEG under key.
 func (s *Store) WriteObject(ctx context.Context, key string, content []byte) error {
+	ctx, cancel := context.WithTimeout(ctx, writeTimeout)
+	defer cancel()
 	if err := s.bucket.WriteAll(ctx, key, content, &blob.WriterOptions{ContentType: "image/jpeg"}); err != nil {
 		return apperror.WrapUnavailable(err)
 	}
