@@ -67,7 +67,10 @@ func (a *App) wireServices() (err error) {
 
 	a.Handler, err = httpapi.NewHandler(
 		&httpapi.Server{Services: a.Services, Settings: a.settings, Clock: a.clock, Logger: a.logger, Limiter: limiter, Hub: a.Hub},
-		&webpage.Handler{Places: places, Reviews: a.Services.Reviews, PublicURL: a.settings.PublicURL, Clock: a.clock, Logger: a.logger},
+		&webpage.Handler{
+			Places: places, Reviews: a.Services.Reviews, Clock: a.clock, Logger: a.logger,
+			PublicURL: a.settings.PublicURL, ContactEmail: a.settings.ContactEmail,
+		},
 	)
 	return err
 }

@@ -2,7 +2,9 @@
 package config
 
 import (
+	"cmp"
 	"log/slog"
+	"net/mail"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -53,6 +55,7 @@ type Config struct {
 	HTTPAddr        string     `env:"HTTP_ADDR" envDefault:"127.0.0.1:4000"`
 	MetricsAddr     string     `env:"METRICS_ADDR"`
 	PublicURL       string     `env:"PUBLIC_URL,notEmpty"`
+	ContactEmail    string     `env:"CONTACT_EMAIL"`
 	JWTSecret       string     `env:"JWT_SECRET,notEmpty"`
 	MediaStorageURL string     `env:"MEDIA_STORAGE_URL,notEmpty"`
 	TrustedProxies  []string   `env:"TRUSTED_PROXIES"`
@@ -76,6 +79,10 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, nameParseErrors(err)
 	}
 	settings.PublicURL = trimAddress(settings.PublicURL)
+	// validate reports an address that does not parse.
+	if contact, err := mail.ParseAddress(cmp.Or(settings.ContactEmail, settings.SMTP.From)); err == nil {
+		settings.ContactEmail = contact.Address
+	}
 	for _, addresses := range [][]string{settings.TrustedProxies, settings.AllowedOrigins} {
 		for index, address := range addresses {
 			addresses[index] = trimAddress(address)

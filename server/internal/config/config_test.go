@@ -65,7 +65,7 @@ func TestErrorNamesInvalidVariable(t *testing.T) {
 	for _, assignment := range []string{
 		"DATABASE_URL=mysql://localhost", "DATABASE_POOL_SIZE=1", "REDIS_URL=localhost:6379", "JWT_SECRET=short",
 		"PUBLIC_URL=dorobar.test", "PUBLIC_URL=https://", "MEDIA_STORAGE_URL=/var/media", "MEDIA_STORAGE_URL=file://var/media",
-		"HTTP_ADDR=4000", "METRICS_ADDR=9090", "SMTP_PORT=70000", "SMTP_TLS=optional", "MAIL_FROM=Dorobar",
+		"HTTP_ADDR=4000", "METRICS_ADDR=9090", "SMTP_PORT=70000", "SMTP_TLS=optional", "MAIL_FROM=Dorobar", "CONTACT_EMAIL=Dorobar",
 		"ALLOWED_ORIGINS=*", "RATE_WRITES_PER_MINUTE=0", "RATE_UPLOADS_PER_HOUR=0", "RATE_SIGN_INS_PER_HOUR_PER_IP=-1",
 	} {
 		variable, value, _ := strings.Cut(assignment, "=")

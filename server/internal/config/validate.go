@@ -43,7 +43,6 @@ func (d Database) validate() error {
 }
 
 func (c Config) validate() error {
-	_, addressError := mail.ParseAddress(c.SMTP.From)
 	validationErrors := []error{
 		c.Database.validate(),
 		checkURL("REDIS_URL", c.RedisURL, "redis", "rediss", "unix"),
@@ -54,7 +53,8 @@ func (c Config) validate() error {
 		checkCondition("JWT_SECRET", len(c.JWTSecret) >= minSecretBytes, fmt.Sprintf("%d bytes or more", minSecretBytes)),
 		checkCondition("SMTP_PORT", c.SMTP.Port >= 1 && c.SMTP.Port <= 65535, "1 to 65535"),
 		checkCondition("SMTP_TLS", c.SMTP.TLS == "mandatory" || c.SMTP.TLS == "none", "mandatory or none"),
-		checkCondition("MAIL_FROM", addressError == nil, "an email address"),
+		checkCondition("MAIL_FROM", isEmailAddress(c.SMTP.From), "an email address"),
+		checkCondition("CONTACT_EMAIL", c.ContactEmail == "" || isEmailAddress(c.ContactEmail), "an email address"),
 		checkCondition("RATE_WRITES_PER_MINUTE", c.RateLimits.WritesPerMinute > 0, "1 or more"),
 		checkCondition("RATE_UPLOADS_PER_HOUR", c.RateLimits.UploadsPerHour > 0, "1 or more"),
 		checkCondition("RATE_SIGN_INS_PER_HOUR_PER_IP", c.RateLimits.SignInsPerHourPerIP > 0, "1 or more"),
@@ -87,6 +87,11 @@ func checkURL(variable, value string, schemes ...string) error {
 	default:
 		return nil
 	}
+}
+
+func isEmailAddress(address string) bool {
+	_, err := mail.ParseAddress(address)
+	return err == nil
 }
 
 func isHostPort(address string) bool {

@@ -2,8 +2,10 @@
 package webpage
 
 import (
+	"context"
 	"log/slog"
 	"net/http"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -12,16 +14,25 @@ import (
 	"dorobar.app/server/internal/review"
 )
 
+// requestTimeout makes a page show its 503 while PostgreSQL does not respond.
+const requestTimeout = 12 * time.Second
+
 // Handler renders the pages.
 type Handler struct {
-	Places    *place.Service
-	Reviews   *review.Service
-	PublicURL string
-	Clock     clock.Clock
-	Logger    *slog.Logger
+	Places       *place.Service
+	Reviews      *review.Service
+	PublicURL    string
+	ContactEmail string
+	Clock        clock.Clock
+	Logger       *slog.Logger
 }
 
-// staticPages maps the path of each page without data to its template name.
+// staticView is the Content of the staticPages.
+type staticView struct {
+	ContactEmail string
+}
+
+// staticPages maps the path of each page that needs no query to its template name.
 var staticPages = map[string]string{"/": "home", "/rules": "rules", "/privacy": "privacy", "/delete-account": "delete_account"}
 
 // RegisterRoutes adds the pages to router.
@@ -45,10 +56,19 @@ func (h *Handler) RegisterRoutes(router gin.IRouter) {
 		routes[path] = h.serveStaticPage
 	}
 	for path, handler := range routes {
-		router.Match([]string{http.MethodGet, http.MethodHead}, path, handler)
+		router.Match([]string{http.MethodGet, http.MethodHead}, path, limitRequestDuration, handler)
 	}
 }
 
 func (h *Handler) serveStaticPage(c *gin.Context) {
-	h.renderPage(c, http.StatusOK, h.newPage(c, staticPages[c.FullPath()]))
+	data := h.newPage(c, staticPages[c.FullPath()])
+	data.Content = staticView{ContactEmail: h.ContactEmail}
+	h.renderPage(c, http.StatusOK, data)
+}
+
+func limitRequestDuration(c *gin.Context) {
+	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
+	defer cancel()
+	c.Request = c.Request.WithContext(ctx)
+	c.Next()
 }

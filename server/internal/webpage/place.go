@@ -3,19 +3,15 @@ package webpage
 import (
 	"net/http"
 	"net/url"
+	"strconv"
 	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"dorobar.app/server/internal/hours"
 	"dorobar.app/server/internal/i18n"
-	"dorobar.app/server/internal/paging"
 	"dorobar.app/server/internal/place"
-	"dorobar.app/server/internal/review"
 )
-
-// reviewPageSize is small because the page has a budget of 20 KB compressed.
-const reviewPageSize = 5
 
 // placeView is the data of the place page and its poster.
 type placeView struct {
@@ -31,6 +27,7 @@ type placeView struct {
 	HoursRows        []hoursRow
 	// ReopensOn is set during a temporary closure.
 	ReopensOn        *time.Time
+	Menu             menuView
 	Reviews          []reviewView
 	NextReviewCursor *string
 }
@@ -41,8 +38,9 @@ func (h *Handler) servePlace(c *gin.Context) {
 		h.renderError(c, err)
 		return
 	}
-	request := paging.Request{Cursor: c.Query("cursor"), Limit: reviewPageSize}
-	reviews, err := h.Reviews.ListPlaceReviews(c.Request.Context(), view.Place.ID, nil, review.FilterNewest, request)
+	menuStartIndex, _ := strconv.Atoi(c.Query("menuStart")) // Any invalid value selects the first page.
+	view.Menu = newMenuView(view.MenuItems, menuStartIndex)
+	reviews, err := h.listReviews(c.Request.Context(), view.Place.ID, c.Query("cursor"))
 	if err != nil {
 		h.renderError(c, err)
 		return

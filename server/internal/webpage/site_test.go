@@ -42,6 +42,16 @@ func TestEveryLocalLinkOfHomePageIsServedAndTranslated(t *testing.T) {
 	}
 }
 
+func TestPolicyPagesLinkToContactEmailOrElseToSender(t *testing.T) {
+	for contactEmail, expected := range map[string]string{"": "hello@dorobar.test", "privacy@dorobar.test": "privacy@dorobar.test"} {
+		server := testutil.StartServerWith(t, map[string]string{"CONTACT_EMAIL": contactEmail})
+
+		for _, pagePath := range []string{"/privacy?lang=en", "/privacy?lang=fa", "/delete-account?lang=en", "/delete-account?lang=fa"} {
+			assert.Contains(t, getPage(server.Visitor, pagePath), `href="mailto:`+expected+`"`, pagePath)
+		}
+	}
+}
+
 func TestReferenceListsEveryOperationAndSchema(t *testing.T) {
 	spec, err := api.LoadSpec()
 	require.NoError(t, err)

@@ -141,6 +141,9 @@
 .menu li {
   flex-direction: column;
 }
+.menu + .button {
+  margin-top: 1.25rem;
+}
 .price {
   margin-top: auto;
   padding-top: 0.85rem;
