@@ -32,6 +32,7 @@ func newRootCommand() *cobra.Command {
 		newCommandGroup("import", "Import a city's places, neighborhoods and stops",
 			newImportOSMCommand(), newImportNeighborhoodsCommand(), newImportPlacesCommand(), newImportStopsCommand()),
 		newCommandGroup("moderator", "Manage moderators", newModeratorAddCommand()),
+		newCommandGroup("account", "Manage accounts", newAccountDeleteCommand()),
 	)
 	return command
 }

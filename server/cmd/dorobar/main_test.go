@@ -106,6 +106,7 @@ func TestInvalidCommandLineNamesTheCause(t *testing.T) {
 		"import places missing.csv --city Yazd":              `unknown city "Yazd"`,
 		"import places missing.csv --city Tehran":            "open missing.csv",
 		"import stops missing.txt --city Tehran --kind tram": `unknown stop kind "tram"`,
+		"account delete sara@dorobar.test":                   "no account has the address",
 		"moderator add sara":                                 "expected an address",
 	} {
 		result := runCommand(t, commandLine)
@@ -147,6 +148,19 @@ func TestCityLaunchesFromGeoJSONCSVAndGTFS(t *testing.T) {
 		require.NoError(t, result.err)
 		assert.Contains(t, result.stdout, step.expected)
 	}
+}
+
+func TestAccountDeleteDeletesOnlyThatAccountAndItsContributions(t *testing.T) {
+	server := testutil.StartServer(t)
+	t.Setenv("DATABASE_URL", server.Environment["DATABASE_URL"])
+	placeID := server.CreatePlace(model.Place{}).ID
+	server.CreateUser(model.User{Email: "sara@dorobar.test"}).CreateReview(placeID, 1)
+	server.CreateMember().CreateReview(placeID, 5)
+
+	require.NoError(t, runCommand(t, "account delete Sara@Dorobar.test").err)
+
+	assert.Len(t, testutil.ListRows[model.User](server), 1)
+	assert.EqualValues(t, 5, testutil.FindRow[model.Place](server, placeID).RatingAvg)
 }
 
 func TestModeratorAddCreatesTheAccount(t *testing.T) {

@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -22,20 +23,39 @@ var neverApprovedStatuses = []model.PlaceStatus{model.PlacePending, model.PlaceR
 // DeleteAccount deletes the user and their contributions. Their approved businesses stay, unclaimed.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	err := idempotency.ExecTransaction(ctx, s.db, func(tx *gorm.DB) error {
-		member, err := user.FindForUpdate(tx, userID)
-		if err != nil {
-			return err
-		}
-		if err := deleteNonCascadingData(tx, member, s.clock.Now()); err != nil {
-			return fmt.Errorf("delete data of user %s: %w", userID, err)
-		}
-		return tx.Delete(&member).Error
+		return deleteUser(tx, userID, s.clock.Now())
 	})
 	if err != nil {
 		return err
 	}
 	s.hub.PublishEvent(ctx, realtime.Event{Type: realtime.SessionsChanged, UserID: userID})
 	return nil
+}
+
+// DeleteByEmail is DeleteAccount for the command line. The user's sockets close at their next session check.
+func DeleteByEmail(ctx context.Context, db *gorm.DB, email string) error {
+	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		var member model.User
+		err := tx.Take(&member, "email = lower(?)", email).Error
+		if errors.Is(err, gorm.ErrRecordNotFound) {
+			return fmt.Errorf("no account has the address %q", email)
+		}
+		if err != nil {
+			return err
+		}
+		return deleteUser(tx, member.ID, tx.NowFunc())
+	})
+}
+
+func deleteUser(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
+	member, err := user.FindForUpdate(tx, userID)
+	if err != nil {
+		return err
+	}
+	if err := deleteNonCascadingData(tx, member, now); err != nil {
+		return fmt.Errorf("delete data of user %s: %w", userID, err)
+	}
+	return tx.Delete(&member).Error
 }
 
 // deleteNonCascadingData does what the foreign keys on users cannot.
