@@ -32,17 +32,11 @@ func (s *Server) ListClaims(ctx context.Context, request api.ListClaimsRequestOb
 }
 
 func (s *Server) ApproveClaim(ctx context.Context, request api.ApproveClaimRequestObject) (api.ApproveClaimResponseObject, error) {
-	if err := s.Claims.ApproveClaim(ctx, getUser(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return api.ApproveClaim204Response{}, nil
+	return api.ApproveClaim204Response{}, s.Claims.ApproveClaim(ctx, getUser(ctx), request.ID)
 }
 
 func (s *Server) RejectClaim(ctx context.Context, request api.RejectClaimRequestObject) (api.RejectClaimResponseObject, error) {
-	if err := s.Claims.RejectClaim(ctx, getUser(ctx), request.ID, request.Body.Reason); err != nil {
-		return nil, err
-	}
-	return api.RejectClaim204Response{}, nil
+	return api.RejectClaim204Response{}, s.Claims.RejectClaim(ctx, getUser(ctx), request.ID, request.Body.Reason)
 }
 
 func (s *Server) toClaim(row model.Claim) api.Claim {

@@ -24,17 +24,11 @@ func (s *Server) ListCorrections(ctx context.Context, request api.ListCorrection
 }
 
 func (s *Server) ApplyCorrection(ctx context.Context, request api.ApplyCorrectionRequestObject) (api.ApplyCorrectionResponseObject, error) {
-	if err := s.Corrections.ApplyCorrection(ctx, getUser(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return api.ApplyCorrection204Response{}, nil
+	return api.ApplyCorrection204Response{}, s.Corrections.ApplyCorrection(ctx, getUser(ctx), request.ID)
 }
 
 func (s *Server) RejectCorrection(ctx context.Context, request api.RejectCorrectionRequestObject) (api.RejectCorrectionResponseObject, error) {
-	if err := s.Corrections.RejectCorrection(ctx, getUser(ctx), request.ID, request.Body.Reason); err != nil {
-		return nil, err
-	}
-	return api.RejectCorrection204Response{}, nil
+	return api.RejectCorrection204Response{}, s.Corrections.RejectCorrection(ctx, getUser(ctx), request.ID, request.Body.Reason)
 }
 
 func toSuggestion(input api.CorrectionInput) model.Suggestion {

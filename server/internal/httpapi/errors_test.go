@@ -20,6 +20,15 @@ func TestUnknownRouteAndMethodUseErrorFormat(t *testing.T) {
 	}
 }
 
+func TestUnknownRouteHasNotFoundPageInBrowser(t *testing.T) {
+	browser := testutil.StartServer(t).Visitor.WithHeader("Accept", "text/html,application/xhtml+xml,*/*;q=0.8")
+
+	response := browser.Get("/unknown")
+
+	response.RequireStatus(http.StatusNotFound)
+	assert.Contains(t, string(response.Body), "<h1>Page not found</h1>")
+}
+
 func TestInternalErrorCauseIsLoggedButNotSent(t *testing.T) {
 	server := testutil.StartServer(t)
 	require.NoError(t, server.DB.Exec("DROP TABLE sign_in_codes").Error)

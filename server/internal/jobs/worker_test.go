@@ -3,7 +3,6 @@ package jobs_test
 import (
 	"context"
 	"errors"
-	"strings"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -91,7 +90,7 @@ func TestFailedJobIsLoggedAndRetried(t *testing.T) {
 			server.StartWorker()
 
 			require.NoError(t, jobs.Schedule(server.DB, testJobType, "", testutil.StartTime))
-			waitUntil(t, func() bool { return strings.Contains(server.ReadLog(), "first attempt") })
+			server.WaitForLog("first attempt")
 			server.Clock.Advance(time.Minute)
 
 			waitForPendingJobs(t, server, 0)

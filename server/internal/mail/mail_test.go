@@ -2,6 +2,7 @@ package mail_test
 
 import (
 	"fmt"
+	"io"
 	"net"
 	"testing"
 
@@ -22,11 +23,19 @@ func startSender(t *testing.T, tlsMode string) (*mail.Sender, *mailbox.Mailbox) 
 	inbox, err := mailbox.Start(t.Context(), 0, func(mailbox.Email) {})
 	require.NoError(t, err)
 	t.Cleanup(inbox.Close)
-	return newSender(inbox.Port, tlsMode), inbox
+	return mail.NewSender(buildSettings(inbox.Port, tlsMode)), inbox
 }
 
-func newSender(port int, tlsMode string) *mail.Sender {
-	return mail.NewSender(config.SMTP{Host: "127.0.0.1", Port: port, TLS: tlsMode, From: "hello@dorobar.test"})
+func startSMTPServer(t *testing.T, server *smtp.Server) (port int) {
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, listener.Close()) })
+	go func() { _ = server.Serve(listener) }() // Ends with an error when the listener closes.
+	return listener.Addr().(*net.TCPAddr).Port
+}
+
+func buildSettings(port int, tlsMode string) config.SMTP {
+	return config.SMTP{Host: "127.0.0.1", Port: port, TLS: tlsMode, From: "hello@dorobar.test"}
 }
 
 func deliverMessage(t *testing.T, message mail.Message) mailbox.Email {
@@ -36,12 +45,16 @@ func deliverMessage(t *testing.T, message mail.Message) mailbox.Email {
 	return inbox.ListEmails(recipient)[0]
 }
 
-// rejectingSession refuses every recipient, and quotes the address as mail servers do.
-type rejectingSession struct{ smtp.Session }
+type acceptingSession struct{}
 
-func (rejectingSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (rejectingSession) Reset()                               {}
-func (rejectingSession) Logout() error                        { return nil }
+func (acceptingSession) Mail(string, *smtp.MailOptions) error { return nil }
+func (acceptingSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
+func (acceptingSession) Data(io.Reader) error                 { return nil }
+func (acceptingSession) Reset()                               {}
+func (acceptingSession) Logout() error                        { return nil }
+
+// rejectingSession refuses every recipient, and quotes the address as mail servers do.
+type rejectingSession struct{ acceptingSession }
 
 func (rejectingSession) Rcpt(address string, _ *smtp.RcptOptions) error {
 	return fmt.Errorf("<%s>: unknown mailbox", address)
@@ -77,13 +90,10 @@ func TestMandatoryTLSSendsNothingInPlainText(t *testing.T) {
 }
 
 func TestDeliveryErrorOmitsRecipient(t *testing.T) {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return rejectingSession{}, nil }))
-	go func() { _ = server.Serve(listener) }()
+	sender := mail.NewSender(buildSettings(startSMTPServer(t, server), "none"))
 
-	err = newSender(listener.Addr().(*net.TCPAddr).Port, "none").SendMessage(t.Context(), mail.Message{To: recipient})
+	err := sender.SendMessage(t.Context(), mail.Message{To: recipient})
 
 	require.ErrorContains(t, err, "unknown mailbox")
 	assert.NotContains(t, err.Error(), "sara")

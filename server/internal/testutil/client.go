@@ -3,7 +3,6 @@ package testutil
 import (
 	"bytes"
 	"encoding/json"
-	"errors"
 	"io"
 	"mime/multipart"
 	"net/http"
@@ -131,10 +130,13 @@ func (c *Client) SendBytes(method, path, contentType string, body []byte) Respon
 	}
 	httpResponse, err := http.DefaultClient.Do(request)
 	require.NoError(t, err)
-	content, err := io.ReadAll(httpResponse.Body)
-	require.NoError(t, errors.Join(err, httpResponse.Body.Close()))
+	defer httpResponse.Body.Close()
 
-	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: content, t: t}
+	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, t: t}
+	if response.Status != http.StatusSwitchingProtocols { // The body of an upgrade is the open connection.
+		response.Body, err = io.ReadAll(httpResponse.Body)
+		require.NoError(t, err)
+	}
 	validateResponse(request, response)
 	return response
 }

@@ -10,7 +10,9 @@ import (
 	"os"
 	"path/filepath"
 	"strconv"
+	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -52,7 +54,6 @@ func StartServerWith(t testing.TB, overrides map[string]string) *Server {
 	require.NoError(t, err)
 	t.Cleanup(inbox.Close)
 	environment := map[string]string{
-		"DATABASE_URL":       CreateDatabase(t),
 		"DATABASE_POOL_SIZE": strconv.Itoa(testPoolSize),
 		"REDIS_URL":          localdb.GetRedisURL(),
 		"REDIS_KEY_PREFIX":   "dorobar-test-" + uuid.NewString(),
@@ -64,6 +65,9 @@ func StartServerWith(t testing.TB, overrides map[string]string) *Server {
 		"MAIL_FROM":          "Dorobar <hello@dorobar.test>",
 	}
 	maps.Copy(environment, overrides)
+	if environment["DATABASE_URL"] == "" {
+		environment["DATABASE_URL"] = CreateDatabase(t)
+	}
 
 	server := &Server{Environment: environment, Clock: &Clock{}, Mailbox: inbox, t: t}
 	server.Clock.Set(StartTime)
@@ -81,6 +85,13 @@ func (s *Server) StartReplica() *Server {
 	return &replica
 }
 
+// WithTest returns a copy of the server whose helpers and new clients report failures to the subtest t.
+func (s *Server) WithTest(t testing.TB) *Server {
+	server := *s
+	server.t, server.Visitor = t, s.Visitor.WithServer(&server)
+	return &server
+}
+
 // StartWorker processes jobs until the end of the test. Without it, jobs stay in their table.
 func (s *Server) StartWorker() {
 	s.runInBackground(s.Worker.Run)
@@ -91,6 +102,13 @@ func (s *Server) ReadLog() string {
 	content, err := os.ReadFile(s.logPath)
 	require.NoError(s.t, err)
 	return string(content)
+}
+
+// WaitForLog waits until the server has logged text.
+func (s *Server) WaitForLog(text string) {
+	s.t.Helper()
+	require.Eventually(s.t, func() bool { return strings.Contains(s.ReadLog(), text) },
+		30*time.Second, 20*time.Millisecond, "the log does not contain %q", text)
 }
 
 func (s *Server) startApp() {

@@ -3,7 +3,6 @@ package testutil
 import (
 	"encoding/json"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -14,8 +13,6 @@ import (
 )
 
 const socketReadTimeout = 30 * time.Second
-
-var loadSocketSpec = sync.OnceValues(api.LoadSpec)
 
 // Socket is a WebSocket client. Every event is validated against the OpenAPI file.
 type Socket struct {
@@ -54,7 +51,7 @@ func (s *Socket) ReadEvent() (event api.ServerEvent) {
 	s.t.Helper()
 	content, err := s.readFrame()
 	require.NoError(s.t, err)
-	spec, err := loadSocketSpec()
+	spec, err := api.LoadSpec()
 	require.NoError(s.t, err)
 	var fields any
 	require.NoError(s.t, json.Unmarshal(content, &fields))

@@ -1,0 +1,82 @@
+package operations_test
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"net/http"
+	"strconv"
+	"sync/atomic"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"dorobar.app/server/internal/paging"
+	"dorobar.app/server/internal/testutil"
+)
+
+// isStoredList excludes the categories, which are constants.
+func (o operation) isStoredList() bool {
+	response := o.Responses.Status(http.StatusOK)
+	if response == nil || o.OperationID == "listCategories" {
+		return false
+	}
+	content := response.Value.Content["application/json"]
+	return content != nil && content.Schema.Value.Properties["items"] != nil
+}
+
+func getFirstPage(list request, limit int) paging.Page[any] {
+	list.query = copyWith(list.query, "limit", []string{strconv.Itoa(limit)})
+	return testutil.Decode[paging.Page[any]](sendRequest(list), http.StatusOK)
+}
+
+// countingPool counts the queries that bypass GORM's callbacks.
+type countingPool struct {
+	gorm.ConnPool
+	queryCount *atomic.Int64
+}
+
+func (p countingPool) QueryContext(ctx context.Context, query string, args ...any) (*sql.Rows, error) {
+	p.queryCount.Add(1)
+	return p.ConnPool.QueryContext(ctx, query, args...)
+}
+
+func registerQueryCounter(t *testing.T, server *testutil.Server) *atomic.Int64 {
+	var queryCount atomic.Int64
+	countQuery := func(*gorm.DB) { queryCount.Add(1) }
+	for _, db := range []*gorm.DB{server.DB, server.SearchDB} {
+		db.ConnPool = countingPool{db.ConnPool, &queryCount}
+		require.NoError(t, errors.Join(
+			db.Callback().Query().Register("test:count", countQuery),
+			db.Callback().Row().Register("test:count", countQuery),
+			db.Callback().Raw().Register("test:count", countQuery),
+		))
+	}
+	return &queryCount
+}
+
+func TestQueryCountIsConstantInPageSize(t *testing.T) {
+	server := testutil.StartServer(t)
+	queryCount := registerQueryCounter(t, server)
+	for _, current := range listOperations(t) {
+		if !current.isStoredList() {
+			continue
+		}
+		t.Run(current.OperationID, func(t *testing.T) {
+			f := createFixture(t, server)
+			countQueries := func(pageSize int) int64 {
+				list := current.prepareList(f, pageSize)
+				queryCount.Store(0)
+				require.GreaterOrEqual(t, len(getFirstPage(list, pageSize).Items), pageSize)
+				return queryCount.Load()
+			}
+
+			smallPageQueryCount, largePageQueryCount := countQueries(1), countQueries(3)
+
+			assert.Positive(t, smallPageQueryCount)
+			assert.Equal(t, smallPageQueryCount, largePageQueryCount)
+		})
+	}
+}
