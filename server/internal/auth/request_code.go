@@ -19,7 +19,10 @@ import (
 	"dorobar.app/server/internal/model"
 )
 
-const codeLifetimeMinutes = 10
+const (
+	codeLifetimeMinutes = 10
+	codeWriteTimeout    = 10 * time.Second
+)
 
 // SignInRequest identifies the caller of either sign-in step.
 type SignInRequest struct {
@@ -48,7 +51,9 @@ func (s *Service) RequestCode(ctx context.Context, request SignInRequest) error 
 		return err
 	}
 	// The mailed code must work even if the client has disconnected.
-	return s.db.WithContext(context.WithoutCancel(ctx)).Clauses(clause.OnConflict{UpdateAll: true}).Create(&model.SignInCode{
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), codeWriteTimeout)
+	defer cancel()
+	return s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&model.SignInCode{
 		Email:     email,
 		CodeHash:  s.hashCode(email, code),
 		ExpiresAt: s.clock.Now().Add(codeLifetimeMinutes * time.Minute),

@@ -1,12 +1,15 @@
 package operations_test
 
 import (
+	"context"
 	"net/http"
 	"slices"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
+	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/testutil"
 )
 
@@ -24,6 +27,26 @@ func TestEveryOperationOnStoredDataIsUnavailableWithoutPostgreSQL(t *testing.T) 
 		}
 		assert.Equal(t, expected, sendRequest(current).Status, current.OperationID)
 	}
+}
+
+// Without a deadline, a request waits indefinitely for a PostgreSQL server that does not respond.
+func TestEveryQueryHasDeadline(t *testing.T) {
+	server := testutil.StartServer(t)
+	requests := prepareEveryRequest(t, server)
+	pagePath := "/b/" + server.CreatePlace(model.Place{}).Slug
+	var unboundedQueryCount atomic.Int64
+	observeQueries(t, server, func(ctx context.Context) {
+		if _, hasDeadline := ctx.Deadline(); !hasDeadline {
+			unboundedQueryCount.Add(1)
+		}
+	})
+
+	for _, current := range requests {
+		sendRequest(current).RequireStatus(current.getSuccessStatus())
+		assert.Zero(t, unboundedQueryCount.Swap(0), current.OperationID)
+	}
+	server.Visitor.Get(pagePath).RequireStatus(http.StatusOK)
+	assert.Zero(t, unboundedQueryCount.Load(), pagePath)
 }
 
 func TestOnlySignInIsUnavailableWithoutRedis(t *testing.T) {

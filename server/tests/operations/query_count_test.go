@@ -2,8 +2,6 @@ package operations_test
 
 import (
 	"context"
-	"database/sql"
-	"errors"
 	"net/http"
 	"strconv"
 	"sync/atomic"
@@ -11,7 +9,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"dorobar.app/server/internal/paging"
 	"dorobar.app/server/internal/testutil"
@@ -32,34 +29,10 @@ func getFirstPage(list request, limit int) paging.Page[any] {
 	return testutil.Decode[paging.Page[any]](sendRequest(list), http.StatusOK)
 }
 
-// countingPool counts the queries that bypass GORM's callbacks.
-type countingPool struct {
-	gorm.ConnPool
-	queryCount *atomic.Int64
-}
-
-func (p countingPool) QueryContext(ctx context.Context, query string, args ...any) (*sql.Rows, error) {
-	p.queryCount.Add(1)
-	return p.ConnPool.QueryContext(ctx, query, args...)
-}
-
-func registerQueryCounter(t *testing.T, server *testutil.Server) *atomic.Int64 {
-	var queryCount atomic.Int64
-	countQuery := func(*gorm.DB) { queryCount.Add(1) }
-	for _, db := range []*gorm.DB{server.DB, server.SearchDB} {
-		db.ConnPool = countingPool{db.ConnPool, &queryCount}
-		require.NoError(t, errors.Join(
-			db.Callback().Query().Register("test:count", countQuery),
-			db.Callback().Row().Register("test:count", countQuery),
-			db.Callback().Raw().Register("test:count", countQuery),
-		))
-	}
-	return &queryCount
-}
-
 func TestQueryCountIsConstantInPageSize(t *testing.T) {
 	server := testutil.StartServer(t)
-	queryCount := registerQueryCounter(t, server)
+	var queryCount atomic.Int64
+	observeQueries(t, server, func(context.Context) { queryCount.Add(1) })
 	for _, current := range listOperations(t) {
 		if !current.isStoredList() {
 			continue
