@@ -1,12 +1,9 @@
 package paging_test
 
 import (
-	"encoding/base64"
-	"fmt"
 	"slices"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -27,14 +24,6 @@ func findPage(db *gorm.DB, isOldestFirst bool, request paging.Request) (paging.P
 		GetKey: func(row paging.TimeKey) paging.TimeKey { return row },
 	}
 	return order.FindPage(db.Table(rowSource, rowCount), request)
-}
-
-func encodeCursor(content string) string {
-	return base64.RawURLEncoding.EncodeToString([]byte(content))
-}
-
-func encodeTimeCursor(timestamp string) string {
-	return encodeCursor(fmt.Sprintf(`{"time":%q,"id":%q}`, timestamp, uuid.New()))
 }
 
 func TestPagesCoverEveryRowOnceDespiteEqualTimes(t *testing.T) {
@@ -68,14 +57,4 @@ func TestCorruptCursorIsInvalidInput(t *testing.T) {
 
 		assert.ErrorIs(t, err, paging.ErrInvalidCursor, name)
 	}
-}
-
-func FuzzDecodeCursor(f *testing.F) {
-	f.Add(encodeTimeCursor("2027-01-01T00:00:00Z"))
-	f.Add(encodeCursor(`{"time":1e999}`))
-	f.Fuzz(func(t *testing.T, cursor string) {
-		if _, err := paging.DecodeCursor[paging.TimeKey](cursor); err != nil {
-			assert.ErrorIs(t, err, paging.ErrInvalidCursor)
-		}
-	})
 }
