@@ -59,3 +59,15 @@ test('pins stay on the map when its tiles fail', async ({ area, openApp }) => {
   await expect(getVisibleText(page, 'The map is offline')).toBeVisible();
   await expect(page.getByTestId('map-pin')).toBeVisible();
 });
+
+test('a cold start with no network shows the cached pins', async ({ area, openApp }) => {
+  await area.createPlace({ name: 'Corner Cafe', distanceMeters: 100 });
+  const page = await openApp({ path: '/map' });
+  await expect(page.getByTestId('map-pin')).toBeVisible();
+
+  await updateDevice(page, { isOnline: false });
+  await page.reload();
+
+  await expect(getVisibleText(page, 'You’re offline')).toBeVisible();
+  await expect(page.getByTestId('map-pin')).toBeVisible();
+});

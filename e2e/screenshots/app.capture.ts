@@ -46,13 +46,15 @@ async function openRoute(page: Page, route: Screen['route'], params: object) {
 }
 
 function scaleText(page: Page, scale: number) {
-  return page.locator('main [dir=auto]:not([role=tablist] a *)').evaluateAll((elements, factor) => {
-    for (const element of elements) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `calc(${fontSize} * ${factor})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
-    }
-  }, scale);
+  return page
+    .locator('main :is([dir=auto], span):not([role=tablist] a *)')
+    .evaluateAll((elements, factor) => {
+      for (const element of elements) {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        element.style.fontSize = `calc(${fontSize} * ${factor})`;
+        element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+      }
+    }, scale);
 }
 
 async function captureSizes(page: Page, name: string) {

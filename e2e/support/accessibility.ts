@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 /** Returns axe's serious and critical findings, one line per element. */
 export async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));

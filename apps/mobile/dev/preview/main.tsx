@@ -1,5 +1,6 @@
 import '@dorobar/shared/fonts.css';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { ControlPanel } from './ControlPanel';
@@ -16,6 +17,9 @@ declare global {
 }
 
 window.previewNavigation = navigationRef;
+
+// On by default on a phone. It takes the inactive tabs out of the focus order.
+enableScreens();
 
 const device = createPreviewDevice();
 const services = await createPreviewServices(device);

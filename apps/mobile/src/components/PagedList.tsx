@@ -25,6 +25,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   emptyState: ReactElement;
   skeleton?: ReactElement;
+  ErrorComponent?: typeof ErrorState;
   /** Keeps the rows of the previous argument while new ones load, as search does. */
   keepsPreviousItems?: boolean;
   /** Called on pull to refresh, in addition to refetching query. */
@@ -37,6 +38,7 @@ export function PagedList<Item>({
   query,
   emptyState,
   skeleton = <SkeletonRows />,
+  ErrorComponent = ErrorState,
   keepsPreviousItems,
   contentContainerStyle,
   onRefresh,
@@ -67,7 +69,7 @@ export function PagedList<Item>({
 
   function renderPlaceholder() {
     if (hasFailed) {
-      return <ErrorState error={query.error} onRetry={query.refetch} />;
+      return <ErrorComponent error={query.error} onRetry={query.refetch} />;
     }
     return query.currentData ? emptyState : skeleton;
   }

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../services';
 import { api } from '../store/api';
-import { threadsApi } from '../store/endpoints/threads';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { handleServerEvent } from '../store/liveUpdateThunks';
 import { selectToken } from '../store/slices/session';
@@ -17,8 +16,6 @@ export function useLiveUpdates() {
   const isOnline = useIsOnline();
 
   useNotifications();
-  // Keeps the inbox in the offline cache even when its tab is never opened.
-  threadsApi.endpoints.listThreads.useInfiniteQuerySubscription({}, { skip: !token });
 
   useEffect(() => {
     if (!token || !isOnline) {

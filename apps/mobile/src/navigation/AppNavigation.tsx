@@ -10,8 +10,8 @@ import { useAccountSync } from '../hooks/useAccountSync';
 import { useConnectivitySync } from '../hooks/useConnectivitySync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useLocationTracking } from '../hooks/useLocationTracking';
+import { useOfflineCacheSync } from '../hooks/useOfflineCacheSync';
 import { PendingActionContext } from '../hooks/useRequireSignIn';
-import { useSavedPlacesSync } from '../hooks/useSavedPlacesSync';
 import { useServices } from '../services';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -52,7 +52,7 @@ function BackgroundTasks() {
   useAccountSync();
   useLocationTracking();
   useLiveUpdates();
-  useSavedPlacesSync();
+  useOfflineCacheSync();
   return null;
 }
 

@@ -2,9 +2,12 @@ import type { KeyValueStorage } from '../services/storage';
 
 /** The number of responses kept per group. The least recently written one is dropped first. */
 const groupCapacities = {
+  businessStats: 5,
   config: 1,
   diary: 5,
   explore: 1,
+  feeds: 6,
+  leaderboards: 2,
   mapPins: 1,
   mapPlaces: 1,
   messages: 20,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -9,11 +9,18 @@ interface TabStripProps<Key extends string> {
   onSelect: (key: Key) => void;
 }
 
-/** Underline tabs that share the width of the screen. */
+/** Underline tabs that share the width of the screen, and scroll when large text exceeds it. */
 export function TabStrip<Key extends string>({ tabs, selectedKey, onSelect }: TabStripProps<Key>) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.strip}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
       {tabs.map(({ key, label }) => (
         <Touchable
           key={key}
@@ -25,7 +32,6 @@ export function TabStrip<Key extends string>({ tabs, selectedKey, onSelect }: Ta
           <Text
             weight="semibold"
             color={key === selectedKey ? 'accentText' : 'textMuted'}
-            numberOfLines={1}
             maxFontSizeMultiplier={1.3}
             isLabel
           >
@@ -34,23 +40,19 @@ export function TabStrip<Key extends string>({ tabs, selectedKey, onSelect }: Ta
           {key === selectedKey && <View style={styles.indicator} />}
         </Touchable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  strip: {
-    flexDirection: 'row',
-    paddingHorizontal: SCREEN_MARGIN,
-    backgroundColor: colors.background,
-  },
+  strip: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.background },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 6,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

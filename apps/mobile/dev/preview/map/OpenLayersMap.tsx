@@ -42,6 +42,8 @@ export function OpenLayersMap({
 
   useEffect(() => {
     const listenerKeys = [
+      // The first frame raises no moveend.
+      map.once('postrender', () => reportViewport()),
       map.on('moveend', () => reportViewport()),
       map.on('click', event => handleClick(event.originalEvent.target as Element)),
     ];

@@ -51,6 +51,7 @@ export function MessageList({ ref, messages, isRefused, ...actions }: MessageLis
         inverted
         ref={ref}
         testID="message-list"
+        tabIndex={0}
         data={newestFirst}
         keyExtractor={entry => entry.rowId}
         renderItem={({ item }) => <MessageRow {...item} {...actions} />}

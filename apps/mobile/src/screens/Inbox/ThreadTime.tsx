@@ -9,7 +9,7 @@ export function ThreadTime({ sentAt }: { sentAt: string }) {
   const dayCount = differenceInCalendarDays(useNow(), sentAt);
   const format = [formatTime, formatDay][dayCount] ?? formatDate;
   return (
-    <Text variant="caption" color="textMuted">
+    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
       {format(sentAt)}
     </Text>
   );

@@ -70,31 +70,34 @@ function CheckInTrend({ stats: { checkInCount, previousCheckInCount } }: { stats
 function Figures({ stats }: { stats: BusinessStats }) {
   const { t } = useTranslation('manage');
   const { formatNumber, formatRating } = useFormatters();
-  const figures = [
-    { label: t('stats.checkIns'), value: formatNumber(stats.checkInCount) },
-    { label: t('stats.reviews'), value: formatNumber(stats.reviewCount) },
-    { label: t('stats.rating'), value: stats.ratingAvg ? formatRating(stats.ratingAvg) : '–' },
-    { label: t('stats.saves'), value: formatNumber(stats.saveCount) },
-  ];
 
+  // In pairs, so that large text wraps them two by two.
   return (
     <View style={styles.figures}>
-      {figures.map(({ label, value }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={styles.figure}
-        >
-          <Text variant="section" weight="bold" style={styles.value}>
-            {value}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.pair}>
+        <Figure label={t('stats.checkIns')} value={formatNumber(stats.checkInCount)} />
+        <Figure label={t('stats.reviews')} value={formatNumber(stats.reviewCount)} />
+      </View>
+      <View style={styles.pair}>
+        <Figure
+          label={t('stats.rating')}
+          value={stats.ratingAvg ? formatRating(stats.ratingAvg) : '–'}
+        />
+        <Figure label={t('stats.saves')} value={formatNumber(stats.saveCount)} />
+      </View>
+    </View>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="section" weight="bold" style={styles.value}>
+        {value}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
     </View>
   );
 }
@@ -109,6 +112,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { flexGrow: 1, minWidth: '25%', alignItems: 'center' },
+  pair: { flexGrow: 1, minWidth: '50%', flexDirection: 'row', gap: 4 },
+  figure: { flexGrow: 1, alignItems: 'center' },
   value: { fontSize: 21, lineHeight: 30 },
 });

@@ -12,6 +12,7 @@ import { RecenterButton } from '../../components/RecenterButton';
 import { Screen } from '../../components/Screen';
 import { sheetAppearance } from '../../components/Sheet';
 import { StatusBarScrim } from '../../components/StatusBarScrim';
+import { createViewport } from '../../geo/viewport';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import type { MapViewProps } from '../../services/map';
 import { useAppSelector } from '../../store/hooks';
@@ -37,9 +38,11 @@ export function MapBrowser({ MapView, origin }: MapBrowserProps) {
   const filterTop = useSafeAreaInsets().top + FILTER_MARGIN;
   const userPosition = useAppSelector(selectDevicePosition);
   const { mapRef, ...map } = useMapCamera(origin);
-  const places = useMapPlaces(map.viewport, origin);
-  const sheet = useMapSheet();
   const tiles = useTileStatus();
+  // A map that fails to load may never report its viewport.
+  const estimatedViewport = tiles.hasFailed ? createViewport(map.camera) : undefined;
+  const places = useMapPlaces(map.viewport ?? estimatedViewport, origin);
+  const sheet = useMapSheet();
   const SheetScrollView = useBottomSheetScrollableCreator();
   const [selectedPin, setSelectedPin] = useState<MapPin>();
   const [cardHeight, setCardHeight] = useState(0);

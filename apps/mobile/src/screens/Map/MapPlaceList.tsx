@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../components/PagedList';
 import { PlaceRow } from '../../components/PlaceRow';
+import { RetryBanner } from '../../components/RetryBanner';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import type { MapPlaces } from './useMapPlaces';
 
@@ -35,6 +36,7 @@ export function MapPlaceList({ places, onWiden, renderScrollComponent }: MapPlac
       keyExtractor={place => place.id}
       renderItem={({ item }) => <PlaceRow place={item} onPress={openPlace} />}
       emptyState={<EmptyArea places={places} onWiden={onWiden} />}
+      ErrorComponent={RetryBanner}
       // In a sheet, pulling down moves the sheet instead of refreshing.
       {...(renderScrollComponent && { renderScrollComponent, onRefresh: undefined })}
     />

@@ -38,7 +38,7 @@ export function NeighborhoodScreen() {
             selectedKey={section}
             onSelect={setSection}
           />
-          <OfflineBanner kind="required" />
+          <OfflineBanner />
           <SectionList key={neighborhood.id} neighborhoodId={neighborhood.id} />
         </>
       ) : (

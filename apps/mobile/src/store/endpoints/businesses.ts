@@ -61,7 +61,10 @@ export const businessesApi = api.injectEndpoints({
       providesTags: ['PlaceList'],
     }),
     getBusinessStats: build.query<BusinessStats, string>({
-      query: placeId => ({ url: `${getBusinessUrl(placeId)}/stats` }),
+      query: placeId => ({
+        url: `${getBusinessUrl(placeId)}/stats`,
+        cacheAs: { group: 'businessStats', key: placeId },
+      }),
       providesTags: ['Businesses', 'Reviews', 'Threads'],
     }),
     registerBusiness: build.mutation<PlaceDetail, { input: BusinessInput; idempotencyKey: string }>(

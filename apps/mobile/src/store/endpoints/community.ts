@@ -20,6 +20,7 @@ const communityApi = api.injectEndpoints({
       query: ({ queryArg: { neighborhoodId, filter }, pageParam }) => ({
         url: `/neighborhoods/${neighborhoodId}/feed`,
         params: { filter, cursor: pageParam || undefined },
+        cacheAs: pageParam ? undefined : { group: 'feeds', key: `${neighborhoodId}:${filter}` },
       }),
       providesTags: ['Feed'],
     }),
@@ -28,6 +29,7 @@ const communityApi = api.injectEndpoints({
       query: ({ queryArg: neighborhoodId, pageParam }) => ({
         url: `/neighborhoods/${neighborhoodId}/leaderboard`,
         params: { cursor: pageParam || undefined, limit: LEADERBOARD_PAGE_SIZE },
+        cacheAs: pageParam ? undefined : { group: 'leaderboards', key: neighborhoodId },
       }),
       providesTags: ['Leaderboard'],
     }),

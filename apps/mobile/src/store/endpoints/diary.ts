@@ -4,7 +4,7 @@ import { api } from '../api';
 /** Larger than the default, because only the first page is readable offline. */
 const DIARY_PAGE_SIZE = 50;
 
-const diaryApi = api.injectEndpoints({
+export const diaryApi = api.injectEndpoints({
   endpoints: build => ({
     listDiary: build.infiniteQuery<DiaryEntryList, void, string>({
       infiniteQueryOptions: cursorPaging,

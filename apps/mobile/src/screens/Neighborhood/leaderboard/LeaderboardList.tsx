@@ -22,6 +22,8 @@ export function LeaderboardList({ neighborhoodId }: { neighborhoodId: string }) 
     <>
       <PagedList
         query={rowQuery}
+        // No row takes focus, so a keyboard scrolls the list itself.
+        tabIndex={0}
         keyExtractor={entry => entry.user.id}
         renderItem={({ item }) => <RankRow testID="leaderboard-entry" entry={item} />}
         ListHeaderComponent={leaderboard && <PodiumCard leaderboard={leaderboard} />}

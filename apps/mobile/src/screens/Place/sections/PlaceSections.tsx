@@ -41,7 +41,10 @@ export const PlaceSections = memo(function PlaceSections({
     photos: (
       <View style={{ minHeight: viewportHeight }}>
         <SectionHeading title={t('sections.photos')} />
-        <PlacePhotos place={place} />
+        {/* The wrapper keeps the empty state from filling the section's minimum height. */}
+        <View>
+          <PlacePhotos place={place} />
+        </View>
         <PlaceFooter place={place} />
       </View>
     ),
