@@ -9,6 +9,10 @@ CREATE INDEX places_category_search_index ON places
 USING gist (category_id, position, rating_score, lng)
 WHERE status = 'approved' AND category_id IS NOT NULL;
 
+-- Serves rare words, for which a KNN scan would visit most of the area. Every search would have to
+-- read a pending list, so there is none.
+CREATE INDEX places_text_index ON places USING gin (search_tokens) WITH (fastupdate = off);
+
 -- Inlined by the planner. The cube is the latitude range as an index condition: unbounded in x and y,
 -- and padded by one meter in z.
 CREATE FUNCTION is_in_bounds(

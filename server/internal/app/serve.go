@@ -22,7 +22,7 @@ const (
 	maxHeaderBytes    = 16 << 10
 )
 
-// Serve runs the HTTP servers, the socket fan-out, the job worker and the cleanup until ctx is canceled.
+// Serve runs the HTTP servers, the socket fan-out, the job worker and the periodic tasks until ctx is canceled.
 // Requests in progress then have shutdownTimeout to finish.
 func (a *App) Serve(ctx context.Context) error {
 	redis.SetLogger(redisLogger{a.logger})
@@ -35,6 +35,10 @@ func (a *App) Serve(ctx context.Context) error {
 	group.Go(func() error { return a.Worker.Run(ctx) })
 	group.Go(func() error {
 		cleanup.Run(ctx, a.DB, a.clock, a.logger)
+		return nil
+	})
+	group.Go(func() error {
+		a.Services.Search.RunPlannerRefresh(ctx, a.logger)
 		return nil
 	})
 	return group.Wait()

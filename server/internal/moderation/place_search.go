@@ -2,7 +2,6 @@ package moderation
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 	"strings"
 
@@ -56,9 +55,5 @@ func (f PlaceFilter) addConditions(query *gorm.DB) *gorm.DB {
 	if strings.TrimSpace(f.Query) == "" {
 		return query
 	}
-	// Approved and other places have separate partial indexes; each branch selects one.
-	return query.Where(`(
-		(places.status = 'approved' AND places.search_tokens @@ CAST(@tokens AS tsquery)) OR
-		(places.status <> 'approved' AND places.search_tokens @@ CAST(@tokens AS tsquery))
-	)`, sql.Named("tokens", textnorm.BuildSearchQuery(f.Query)))
+	return query.Where("places.search_tokens @@ ?::tsquery", textnorm.BuildSearchQuery(f.Query))
 }

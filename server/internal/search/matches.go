@@ -26,7 +26,7 @@ type Match struct {
 
 // findMatches scans rows by hand: GORM's reflection would cost more than the query.
 func (s *Service) findMatches(ctx context.Context, criteria Criteria, after *SortKey, rowCount int) ([]Match, error) {
-	statement := BuildStatement(criteria, after, rowCount, s.clock.Now())
+	statement := s.planner.Load().BuildStatement(criteria, after, rowCount, s.clock.Now())
 	rows, err := s.searchDB.ConnPool.QueryContext(ctx, statement.SQL, statement.Args...)
 	if err != nil {
 		return nil, fmt.Errorf("search places: %w", err)

@@ -26,7 +26,7 @@ func explainGenericPlan(t *testing.T, server *testutil.Server, statement search.
 	return strings.Join(planLines, "\n")
 }
 
-func TestEveryStatementUsesOrderedIndexScan(t *testing.T) {
+func TestFrequentCriteriaUseOrderedIndexScan(t *testing.T) {
 	server := testutil.StartServer(t)
 	server.CreateRandomPlaces(2000)
 
@@ -46,10 +46,29 @@ func TestEveryStatementUsesOrderedIndexScan(t *testing.T) {
 		for _, sortsByRating := range []bool{false, true} {
 			for _, after := range []*search.SortKey{nil, {}} {
 				testCase.criteria.SortsByRating = sortsByRating
-				statement := search.BuildStatement(testCase.criteria, after, 21, testutil.StartTime)
+				statement := new(search.Planner).BuildStatement(testCase.criteria, after, 21, testutil.StartTime)
 
 				assert.Regexp(t, expected, explainGenericPlan(t, server, statement))
 			}
 		}
+	}
+}
+
+func TestTextIndexFollowsWordFrequency(t *testing.T) {
+	server := testutil.StartServer(t)
+	server.CreateRandomPlaces(2000)
+	planner, err := search.LoadPlanner(server.DB)
+	require.NoError(t, err)
+
+	for text, expectedIndex := range map[string]string{
+		"al":        "places_search_index",
+		"pharmacy":  "places_search_index",
+		"zagros":    "places_text_index",
+		"al zagros": "places_text_index",
+		"unmatched": "places_text_index",
+	} {
+		statement := planner.BuildStatement(search.Criteria{Text: text}, nil, 21, testutil.StartTime)
+
+		assert.Contains(t, explainGenericPlan(t, server, statement), expectedIndex, text)
 	}
 }

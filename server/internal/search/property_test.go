@@ -73,6 +73,8 @@ func requireSamePlaces(t *rapid.T, expected []model.Place, actual []api.Place) {
 func TestSearchEqualsBruteForceAcrossPages(t *testing.T) {
 	server := testutil.StartServer(t)
 	places := server.CreateRandomPlaces(400)
+	// Whole name words are now rare, and the prefixes of category words stay frequent.
+	require.NoError(t, server.Services.Search.RefreshPlanner(t.Context()))
 
 	testutil.CheckProperty(t, func(t *rapid.T) {
 		expected := drawSearch(t, places)

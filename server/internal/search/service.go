@@ -2,6 +2,8 @@
 package search
 
 import (
+	"sync/atomic"
+
 	"gorm.io/gorm"
 
 	"dorobar.app/server/internal/clock"
@@ -19,9 +21,12 @@ type Service struct {
 	db       *gorm.DB
 	searchDB *gorm.DB
 	clock    clock.Clock
+	planner  atomic.Pointer[Planner]
 }
 
 // NewService returns the search service.
 func NewService(db *gorm.DB, searchDB *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, searchDB: searchDB, clock: clock}
+	service := &Service{db: db, searchDB: searchDB, clock: clock}
+	service.planner.Store(&Planner{})
+	return service
 }

@@ -48,10 +48,14 @@ type Statement struct {
 }
 
 // BuildStatement returns the query for the first rowCount places that follow the optional key after.
-func BuildStatement(criteria Criteria, after *SortKey, rowCount int, now time.Time) Statement {
+func (p *Planner) BuildStatement(criteria Criteria, after *SortKey, rowCount int, now time.Time) Statement {
 	statement := Statement{Args: []any{criteria.Origin.FormatCube()}}
 	innerCondition, outerCondition := statement.bindArea(criteria)
-	conditions := append(statement.BindFilters(criteria, now), innerCondition)
+	source, conditions := "places", append(statement.BindFilters(criteria, now), innerCondition)
+	if p.isRare(parseQuery(criteria.Text)) {
+		// OFFSET 0 plans the text condition by itself, which leaves places_text_index as its only index.
+		source, conditions = "(SELECT * FROM places WHERE "+conditions[0]+" OFFSET 0) AS places", conditions[1:]
+	}
 
 	innerOrder, outerOrder := chordExpression, "chord_meters"
 	if criteria.SortsByRating {
@@ -67,11 +71,11 @@ func BuildStatement(criteria Criteria, after *SortKey, rowCount int, now time.Ti
 
 	// Ordering the inner query by id would disable the KNN scan, so it keeps ties for the outer query to order.
 	statement.SQL = fmt.Sprintf(`SELECT * FROM (
-		SELECT %s, %s AS rating_deficit, %s AS chord_meters FROM places
+		SELECT %s, %s AS rating_deficit, %s AS chord_meters FROM %s
 		WHERE status = 'approved' AND %s
 		ORDER BY %s FETCH FIRST %s ROWS WITH TIES
-	) AS candidates WHERE %s ORDER BY %s, id LIMIT %[6]s`,
-		PlaceColumns, ratingDeficitExpression, chordExpression, strings.Join(conditions, " AND "),
+	) AS candidates WHERE %s ORDER BY %s, id LIMIT %[7]s`,
+		PlaceColumns, ratingDeficitExpression, chordExpression, source, strings.Join(conditions, " AND "),
 		innerOrder, statement.BindValues(rowCount), outerCondition, outerOrder)
 	return statement
 }
@@ -91,7 +95,7 @@ func (s *Statement) bindArea(criteria Criteria) (innerCondition, outerCondition 
 	return inBoundingCube, "chord_meters <= " + maxChord
 }
 
-// BindFilters returns the conditions for the text, the category and the open state.
+// BindFilters returns the conditions for the text, the category and the open state, in that order.
 func (s *Statement) BindFilters(criteria Criteria, now time.Time) []string {
 	var conditions []string
 	if query := parseQuery(criteria.Text); len(query) > 0 {
