@@ -19,6 +19,7 @@ CREATE TABLE users (
     created_at             timestamptz NOT NULL
 );
 CREATE INDEX users_avatar_key_index ON users (avatar_key) WHERE avatar_key IS NOT NULL;
+CREATE INDEX users_suspended_index ON users (id) WHERE suspended_at IS NOT NULL;
 
 CREATE TABLE sign_in_codes (
     email         text PRIMARY KEY,

@@ -11,7 +11,6 @@ import (
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
-	"dorobar.app/server/internal/cleanup"
 	"dorobar.app/server/internal/httpapi"
 )
 
@@ -33,14 +32,12 @@ func (a *App) Serve(ctx context.Context) error {
 	}
 	group.Go(func() error { return a.Hub.Run(ctx) })
 	group.Go(func() error { return a.Worker.Run(ctx) })
-	group.Go(func() error {
-		cleanup.Run(ctx, a.DB, a.clock, a.logger)
-		return nil
-	})
-	group.Go(func() error {
-		a.Services.Search.RunPlannerRefresh(ctx, a.logger)
-		return nil
-	})
+	for _, task := range a.listPeriodicTasks() {
+		group.Go(func() error {
+			a.repeatTask(ctx, task)
+			return nil
+		})
+	}
 	return group.Wait()
 }
 

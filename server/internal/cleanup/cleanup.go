@@ -5,34 +5,16 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"gorm.io/gorm"
-
-	"dorobar.app/server/internal/clock"
 )
 
 const (
-	runInterval           = time.Hour
 	notificationRetention = 30 * 24 * time.Hour
 	// batchSize keeps each statement far below the statement timeout.
 	batchSize = 1000
 )
-
-// Run calls DeleteExpiredRows at once and then every runInterval, until ctx is canceled.
-func Run(ctx context.Context, db *gorm.DB, clock clock.Clock, logger *slog.Logger) {
-	for {
-		if err := DeleteExpiredRows(ctx, db, clock.Now()); err != nil && ctx.Err() == nil {
-			logger.Warn("cleanup failed", "error", err)
-		}
-		select {
-		case <-ctx.Done():
-			return
-		case <-time.After(runInterval):
-		}
-	}
-}
 
 // DeleteExpiredRows deletes the rows that have expired by now. Replicas may call it concurrently.
 func DeleteExpiredRows(ctx context.Context, db *gorm.DB, now time.Time) error {

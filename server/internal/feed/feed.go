@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"dorobar.app/server/internal/database"
 	"dorobar.app/server/internal/model"
 	"dorobar.app/server/internal/paging"
 	"dorobar.app/server/internal/place"
@@ -47,18 +48,15 @@ var feedOrder = paging.TimeOrder[model.FeedEntry]{
 // Within a date, reviews precede check-ins, which are in the order of their random IDs.
 func (s *Service) GetFeed(
 	ctx context.Context, neighborhoodID uuid.UUID, filter Filter, viewer *model.User, request paging.Request,
-) (page paging.Page[model.FeedEntry], err error) {
-	// One snapshot guarantees that every entry's author, place and review still exist when they are loaded.
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+) (paging.Page[model.FeedEntry], error) {
+	return database.ReadSnapshot(s.db.WithContext(ctx), func(tx *gorm.DB) (paging.Page[model.FeedEntry], error) {
 		if err := tx.Select("id").Take(&model.Neighborhood{}, "id = ?", neighborhoodID).Error; err != nil {
-			return err
+			return paging.Page[model.FeedEntry]{}, err
 		}
 		query := tx.Table("(?) AS entries", tx.Raw(filterQueries[filter], sql.Named("id", neighborhoodID))).
 			Scopes(place.PreloadApproved("entries.place_id"), user.ExcludeBlocked(viewer, "user_id"), user.ExcludeSuspended("user_id")).
 			Preload("User").
 			Preload("Review", review.PreloadContent)
-		page, err = feedOrder.FindPage(query, request)
-		return err
-	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
-	return page, err
+		return feedOrder.FindPage(query, request)
+	})
 }

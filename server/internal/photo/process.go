@@ -59,11 +59,13 @@ func (s *Service) processImage(ctx context.Context, content []byte) (processedIm
 	}
 	scaled := imaging.Fit(source, imageEdgePixels, imageEdgePixels, imaging.CatmullRom)
 	result := processedImage{size: scaled.Bounds().Size()}
-	opaque := imaging.Overlay(imaging.New(result.size.X, result.size.Y, color.White), scaled, image.Point{}, 1)
-	if result.content, err = encodeJPEG(opaque); err != nil {
+	if !scaled.Opaque() {
+		scaled = imaging.Overlay(imaging.New(result.size.X, result.size.Y, color.White), scaled, image.Point{}, 1)
+	}
+	if result.content, err = encodeJPEG(scaled); err != nil {
 		return processedImage{}, err
 	}
-	result.thumbnailContent, err = encodeJPEG(imaging.Fit(opaque, thumbnailEdgePixels, thumbnailEdgePixels, imaging.CatmullRom))
+	result.thumbnailContent, err = encodeJPEG(imaging.Fit(scaled, thumbnailEdgePixels, thumbnailEdgePixels, imaging.CatmullRom))
 	return result, err
 }
 

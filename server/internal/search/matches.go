@@ -3,8 +3,9 @@ package search
 import (
 	"context"
 	"database/sql"
-	"encoding/json"
 	"fmt"
+
+	"github.com/goccy/go-json"
 
 	"dorobar.app/server/internal/geo"
 	"dorobar.app/server/internal/model"

@@ -3,9 +3,7 @@ package search
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"slices"
-	"time"
 
 	"gorm.io/gorm"
 
@@ -13,11 +11,8 @@ import (
 	"dorobar.app/server/internal/textnorm"
 )
 
-const (
-	// maxRarePlaceCount is about the number of matches at which sorting all of them costs as much as a KNN scan.
-	maxRarePlaceCount      = 500
-	plannerRefreshInterval = 5 * time.Minute
-)
+// maxRarePlaceCount is about the number of matches at which sorting all of them costs as much as a KNN scan.
+const maxRarePlaceCount = 500
 
 // Planner selects the index of a text search. A stale Planner is slower, never wrong.
 // The zero value treats every token as frequent.
@@ -60,18 +55,4 @@ func (s *Service) RefreshPlanner(ctx context.Context) error {
 	}
 	s.planner.Store(planner)
 	return nil
-}
-
-// RunPlannerRefresh calls RefreshPlanner now and at each plannerRefreshInterval until ctx is canceled.
-func (s *Service) RunPlannerRefresh(ctx context.Context, logger *slog.Logger) {
-	for {
-		if err := s.RefreshPlanner(ctx); err != nil && ctx.Err() == nil {
-			logger.WarnContext(ctx, "refresh search planner", "error", err)
-		}
-		select {
-		case <-ctx.Done():
-			return
-		case <-time.After(plannerRefreshInterval):
-		}
-	}
 }

@@ -29,7 +29,7 @@ func FoldDigits(text string) string {
 // SplitWords returns the words of text with case, accents, diacritics, tatweel, letter variants
 // and digit sets folded. A word holds only letters and digits; ZWNJ separates words.
 func SplitWords(text string) []string {
-	return strings.Fields(strings.Map(foldRune, norm.NFKD.String(text)))
+	return strings.Fields(strings.Map(foldRune, norm.NFKD.String(strings.ToValidUTF8(text, " "))))
 }
 
 func foldRune(r rune) rune {
@@ -39,10 +39,10 @@ func foldRune(r rune) rune {
 	switch {
 	case r == zeroWidthNonJoiner:
 		return ' '
+	case r != tatweel && unicode.IsLetter(r):
+		return unicode.ToLower(r)
 	case r == tatweel, r == '\'', r == '’', unicode.In(r, unicode.Mn, unicode.Cf):
 		return -1
-	case unicode.IsLetter(r):
-		return unicode.ToLower(r)
 	case unicode.IsDigit(r):
 		return foldDigit(r)
 	default:

@@ -44,6 +44,7 @@ func TestSearchQueryOffersCompoundAsAlternative(t *testing.T) {
 }
 
 func FuzzNormalizeText(f *testing.F) {
+	f.Add("و\xd9" + strings.Repeat("\xf4", 15) + "ǣ")
 	for _, text := range []string{"کتاب‌فروشی آفتاب", "كيك ۱۲٣", `a & !b:* '\`, "İß ﷺ", "\x00\xff", strings.Repeat("ش", 1500)} {
 		f.Add(text)
 	}
