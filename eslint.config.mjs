@@ -57,6 +57,7 @@ export default defineConfig(
       curly: 'error',
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // RTK Query declares endpoints without an argument or a result with void.
       '@typescript-eslint/no-invalid-void-type': 'off',
       // Redux Toolkit reducers delete record entries.
@@ -89,5 +90,9 @@ export default defineConfig(
     ignores: testFiles,
     rules: restrictImports(barrelImports, devImports),
   },
-  { files: testFiles, extends: [jest.configs['flat/recommended']] },
+  {
+    files: testFiles,
+    extends: [jest.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
+  },
 );

@@ -22,7 +22,7 @@ async function renderMap(options?: EnvironmentOptions) {
   return environment;
 }
 
-function waitForParams(api: FakeApi, path: '/map/pins' | '/map/places', expected: object) {
+function expectParams(api: FakeApi, path: '/map/pins' | '/map/places', expected: object) {
   return waitFor(() =>
     expect(api.listRequests('get', path).at(-1)?.params).toMatchObject(expected),
   );
@@ -36,11 +36,11 @@ it('counts the pins and clustered places within the viewport', async () => {
 
 it('sorts by rating until Nearest is on', async () => {
   const { api } = await renderMap();
-  await waitForParams(api, '/map/places', { sort: 'rating' });
+  await expectParams(api, '/map/places', { sort: 'rating' });
 
   fireEvent(screen.getByLabelText('Nearest'), 'valueChange', true);
 
-  await waitForParams(api, '/map/places', { sort: 'distance', lat: 35.7246, lng: 51.4069 });
+  await expectParams(api, '/map/places', { sort: 'distance', lat: 35.7246, lng: 51.4069 });
 });
 
 it('filters the pins and the list by category', async () => {
@@ -48,8 +48,8 @@ it('filters the pins and the list by category', async () => {
 
   fireEvent.press(screen.getByLabelText('Gym'));
 
-  await waitForParams(api, '/map/pins', { category: 'gym' });
-  await waitForParams(api, '/map/places', { category: 'gym' });
+  await expectParams(api, '/map/pins', { category: 'gym' });
+  await expectParams(api, '/map/places', { category: 'gym' });
 });
 
 it('zooms in on a pressed cluster', async () => {
@@ -57,7 +57,7 @@ it('zooms in on a pressed cluster', async () => {
 
   fireEvent.press(screen.getAllByTestId('map-cluster')[0]);
 
-  await waitForParams(api, '/map/pins', { zoom: zoomLevels.neighborhood + 2 });
+  await expectParams(api, '/map/pins', { zoom: zoomLevels.neighborhood + 2 });
 });
 
 it('opens Place from the preview card of a pin', async () => {
@@ -76,7 +76,7 @@ it('zooms out from an area without places', async () => {
 
   fireEvent.press(await screen.findByText('Search a wider area'));
 
-  await waitForParams(api, '/map/pins', { zoom: zoomLevels.neighborhood - 2 });
+  await expectParams(api, '/map/pins', { zoom: zoomLevels.neighborhood - 2 });
 });
 
 it('shows cached pins with the offline banner after a restart', async () => {
