@@ -16,8 +16,6 @@ module.exports = api => {
     ],
     plugins: [
       ['transform-inline-environment-variables', { include: settingNames }],
-      // Zod uses `export * as`.
-      '@babel/plugin-transform-export-namespace-from',
       'react-native-worklets/plugin',
     ],
   };

@@ -10,14 +10,14 @@ import {
   moveTo,
   repeatAround,
   repeatShape,
-  type Shape,
   strokePath,
   WIDTH,
+  type Shape,
 } from './svg';
 
 const TINTS = ['#ffffff14', '#ffffff08', '#00000008', '#00000012'];
 
-export function drawBackground(color: string): Shape {
+function drawBackground(color: string): Shape {
   return drawRect(0, 0, WIDTH, HEIGHT, color);
 }
 

@@ -60,7 +60,7 @@ export function getOpenState({ hours, utcOffset, reopensOn }: PlaceSchedule, now
   return { status: 'open', next: createTransition(range.end, currentMinute) };
 }
 
-export function parseTimeOfDay(time: string): number {
+function parseTimeOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 

@@ -26,7 +26,7 @@ function storeUser(
   );
 }
 
-export const accountApi = api.injectEndpoints({
+const accountApi = api.injectEndpoints({
   endpoints: build => ({
     requestCode: build.mutation<void, CodeRequestInput>({
       query: data => ({ url: '/auth/request', method: 'post', data }),

@@ -45,7 +45,7 @@ const editOptions = {
     ),
 };
 
-export const businessesApi = api.injectEndpoints({
+const businessesApi = api.injectEndpoints({
   endpoints: build => ({
     listOwnBusinesses: build.infiniteQuery<Page<Place>, void, string>({
       infiniteQueryOptions: cursorPaging,

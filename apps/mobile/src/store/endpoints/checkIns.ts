@@ -6,7 +6,7 @@ import type {
 } from '@dorobar/shared/api';
 import { api, contributionTags } from '../api';
 
-export const checkInsApi = api.injectEndpoints({
+const checkInsApi = api.injectEndpoints({
   endpoints: build => ({
     createCheckIn: build.mutation<CheckInResult, CheckInInput & { idempotencyKey: string }>({
       query: ({ idempotencyKey, ...data }) => ({

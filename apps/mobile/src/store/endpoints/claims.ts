@@ -1,7 +1,7 @@
 import { cursorPaging, type Claim, type ClaimInput, type Page } from '@dorobar/shared/api';
 import { api } from '../api';
 
-export const claimsApi = api.injectEndpoints({
+const claimsApi = api.injectEndpoints({
   endpoints: build => ({
     listOwnClaims: build.infiniteQuery<Page<Claim>, void, string>({
       infiniteQueryOptions: cursorPaging,

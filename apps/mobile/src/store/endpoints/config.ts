@@ -9,5 +9,3 @@ export const configApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const { useGetAppConfigQuery } = configApi;

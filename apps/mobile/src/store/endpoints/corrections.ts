@@ -1,7 +1,7 @@
 import type { Correction, CorrectionInput } from '@dorobar/shared/api';
 import { api } from '../api';
 
-export const correctionsApi = api.injectEndpoints({
+const correctionsApi = api.injectEndpoints({
   endpoints: build => ({
     createCorrection: build.mutation<
       Correction,

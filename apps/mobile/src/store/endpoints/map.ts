@@ -14,7 +14,7 @@ interface MapArea extends MapBounds {
 }
 
 // The cache keys omit the bounds, so that the last pins and places stay visible offline.
-export const mapApi = api.injectEndpoints({
+const mapApi = api.injectEndpoints({
   endpoints: build => ({
     getMapPins: build.query<MapFeatures, MapArea & { zoom: number }>({
       query: params => ({

@@ -1,7 +1,7 @@
 import { readDataUrl } from '@dorobar/shared/api';
 import { api } from '../api';
 
-export const mediaApi = api.injectEndpoints({
+const mediaApi = api.injectEndpoints({
   endpoints: build => ({
     getPrivateImage: build.query<string, string>({
       query: url => ({ url, responseType: 'blob' }),
