@@ -7,12 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { api } from '../../store/api';
 import { ErrorBanner } from '../ErrorBanner';
-import {
-  createProjection,
-  getCenter,
-  MAP_HEIGHT,
-  MAP_WIDTH,
-} from './projection';
+import { createProjection, getCenter, MAP_HEIGHT, MAP_WIDTH } from './projection';
 
 interface NeighborhoodMapProps {
   place: Place;

@@ -37,9 +37,9 @@ export function SplitView<Item>(props: ListProps<Item> & DetailProps<Item>) {
   const isListHidden = !hasTwoPanes && !!selectedId;
 
   function focusDetail() {
- detailRef.current?.focus();
- detailRef.current?.scrollTo({ top: 0 });
-}
+    detailRef.current?.focus();
+    detailRef.current?.scrollTo({ top: 0 });
+  }
 
   useEffect(() => {
     (isListHidden ? detailRef : listRef).current?.focus();

@@ -47,8 +47,8 @@ export function useListSelection<Item>({ section, query, getId }: ListSelectionO
   /** Selects the next item, and hides the current one until the list is refetched without it. */
   async function removeSelectedItem() {
     const nextItem = items[selectedIndex + 1] ?? items[selectedIndex - 1];
-      await navigate(getPath(nextItem), { replace: true });
-      setRemovedItems([...removedItems, ...items.filter(item => getId(item) === selectedId)]);
+    await navigate(getPath(nextItem), { replace: true });
+    setRemovedItems([...removedItems, ...items.filter(item => getId(item) === selectedId)]);
   }
 
   return { items, selectedId, selectedIndex, getId, getPath, selectItem, removeSelectedItem };
