@@ -24,11 +24,8 @@ func (l *CodeLog) RecordCode(code Code) {
 	l.codesByEmail.Store("", code)
 }
 
+// serveLatestCode responds with null until a code is sent.
 func (l *CodeLog) serveLatestCode(writer http.ResponseWriter, request *http.Request) {
-	code, ok := l.codesByEmail.Load(strings.ToLower(request.URL.Query().Get("email")))
-	if !ok {
-		http.Error(writer, "no sign-in code was sent", http.StatusNotFound)
-		return
-	}
+	code, _ := l.codesByEmail.Load(strings.ToLower(request.URL.Query().Get("email")))
 	writeJSON(writer, code)
 }

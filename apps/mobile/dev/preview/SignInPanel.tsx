@@ -15,7 +15,7 @@ interface SignInCode {
 /** Lists the test logins and the latest code that the dev SMTP server received. */
 export function SignInPanel() {
   const logins = usePolledJson<Login[]>('/dev/logins');
-  const latestCode = usePolledJson<SignInCode>('/dev/codes/latest');
+  const latestCode = usePolledJson<SignInCode | null>('/dev/codes/latest');
   return (
     <>
       <h2>Test logins</h2>

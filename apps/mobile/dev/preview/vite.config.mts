@@ -22,7 +22,8 @@ const worklets: Plugin = {
         babelrc: false,
         configFile: false,
         sourceMaps: true,
-        parserOpts: { plugins: ['jsx'] },
+        // The dependency scan passes the app's files with their types.
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: [
           ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
         ],

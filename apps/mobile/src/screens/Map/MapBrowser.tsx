@@ -21,6 +21,7 @@ import { MapNotice } from './MapNotice';
 import { MapPlaceList } from './MapPlaceList';
 import { PlaceListHeader } from './PlaceListHeader';
 import { PlacePreviewCard } from './PlacePreviewCard';
+import { useDenseAreaZoom } from './useDenseAreaZoom';
 import { useMapCamera } from './useMapCamera';
 import { useMapPlaces } from './useMapPlaces';
 import { useMapSheet } from './useMapSheet';
@@ -65,6 +66,7 @@ export function MapBrowser({ MapView, origin }: MapBrowserProps) {
     closePreview();
   }
 
+  useDenseAreaZoom(places.placeCount, () => map.zoomIn(map.camera));
   useBackHandler(useIsFocused() && !!selectedPin, closePreview);
 
   return (

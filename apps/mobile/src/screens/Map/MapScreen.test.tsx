@@ -9,12 +9,9 @@ const place = buildPlaceDetail({ name: 'Panjereh' });
 const cluster = { lat: 35.73, lng: 51.41, placeCount: 40 };
 const distantCluster = { lat: 36, lng: 52, placeCount: 7 };
 
-async function renderMap(options?: EnvironmentOptions) {
+async function renderMap(options?: EnvironmentOptions, clusters = [cluster, distantCluster]) {
   const environment = createTestEnvironment(options);
-  environment.api.respond('get', '/map/pins', {
-    pins: [place],
-    clusters: [cluster, distantCluster],
-  });
+  environment.api.respond('get', '/map/pins', { pins: [place], clusters });
   environment.api.respond('get', '/map/places', buildPage([place]));
   environment.api.respond('get', '/places/{id}', place);
   await renderApp(environment, 'Tabs', { screen: 'Map' });
@@ -50,6 +47,14 @@ it('filters the pins and the list by category', async () => {
 
   await expectParams(api, '/map/pins', { category: 'gym' });
   await expectParams(api, '/map/places', { category: 'gym' });
+});
+
+it('zooms in once when the first view is dense', async () => {
+  const { api } = await renderMap({}, [{ lat: 35.7246, lng: 51.4069, placeCount: 400 }]);
+
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
+
+  expect(api.listRequests('get', '/map/pins').map(({ params }) => params.zoom)).toEqual([14, 16]);
 });
 
 it('zooms in on a pressed cluster', async () => {
