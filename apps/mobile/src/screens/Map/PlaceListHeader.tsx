@@ -17,7 +17,7 @@ export function PlaceListHeader({ places, isExpanded, onTitlePress }: PlaceListH
   const { formatNumber } = useFormatters();
   const { placeCount: count } = places;
   const title = (
-    <Text variant="section" isLabel>
+    <Text variant="section" maxFontSizeMultiplier={1.3} isLabel>
       {count ? t('placeCount', { count, total: formatNumber(count) }) : t('placesHere')}
     </Text>
   );
@@ -30,7 +30,7 @@ export function PlaceListHeader({ places, isExpanded, onTitlePress }: PlaceListH
       ) : (
         <View style={styles.title}>{title}</View>
       )}
-      <Text aria-hidden variant="bodySmall" weight="semibold" isLabel>
+      <Text aria-hidden variant="bodySmall" weight="semibold" maxFontSizeMultiplier={1.3} isLabel>
         {t('nearest')}
       </Text>
       <Switch

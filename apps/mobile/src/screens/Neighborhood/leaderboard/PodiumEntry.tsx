@@ -45,6 +45,7 @@ export function PodiumEntry({ rank, entry }: PodiumEntryProps) {
         color={entry ? 'text' : 'textMuted'}
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
         style={styles.name}
       >
         {entry?.user.displayName ?? t('leaderboard.openRank')}
