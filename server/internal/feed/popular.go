@@ -13,6 +13,7 @@ const (
 	popularRadiusMeters  = 3000.0
 	popularPeriod        = 7 * 24 * time.Hour
 	maxPopularPlaceCount = 10
+	popularOrder         = "activity_count DESC, chord_meters, place_id"
 )
 
 // PopularPlace is a place with the number of its feed entries in popularPeriod.
@@ -30,12 +31,13 @@ func (s *Service) ListPopularPlaces(ctx context.Context, origin geo.Point) ([]Po
 		Where("sort_time > ?", s.clock.Now().Add(-popularPeriod)).
 		Where("position <@ cube_enlarge(origin, ?, 3) AND position <-> origin <= ?", popularRadiusMeters, popularRadiusMeters).
 		Scopes(user.ExcludeSuspended("user_id")).
-		Group("place_id")
+		Group("place_id").
+		Order(popularOrder) // Sorted before the join, which then stops at the limit.
 	var rows []PopularPlace
 	err := db.Raw(`
 		SELECT places.*, activity_count
 		FROM (?) AS activity JOIN places ON places.id = place_id AND status = 'approved'
-		ORDER BY activity_count DESC, chord_meters, places.id
+		ORDER BY `+popularOrder+`
 		LIMIT ?`, activity, maxPopularPlaceCount).Find(&rows).Error
 	return rows, err
 }
