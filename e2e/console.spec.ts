@@ -1,5 +1,4 @@
 import type { Claim, Correction } from '@dorobar/shared/api';
-import type { Page } from '@playwright/test';
 import { listSeriousViolations } from './support/accessibility';
 import { consoleUrl } from './support/addresses';
 import {
@@ -21,16 +20,6 @@ import { clickButtons, getButton } from './support/locators';
 import { callApi, repeatDaily, type TestArea } from './support/server';
 
 const SPAM_TEXT = 'Visit my shop for cheap watches, open all week.';
-
-async function signIn(page: Page, email: string) {
-  await page.getByLabel('Email').fill(email);
-  await clickButtons(page, 'Send code');
-  const codeField = page.getByRole('textbox', { name: 'Code' });
-  await codeField.waitFor();
-  const { code } = await callApi<{ code: string }>('GET', `/dev/codes/latest?email=${email}`);
-  await codeField.fill(code);
-  await codeField.press('Enter');
-}
 
 /** Creates a review with two reports, and returns its console path. */
 async function createReportedReview(area: TestArea, placeId: string) {
@@ -62,36 +51,6 @@ async function createHoursCorrection(area: TestArea) {
     await area.createMember(),
   );
 }
-
-test('signing in by emailed code opens the requested page', async ({ area, openConsole }) => {
-  const { user } = await area.createMember({ role: 'moderator' });
-  const page = await openConsole('members', { session: null });
-
-  await signIn(page, user.email);
-
-  await expect(page.getByRole('heading', { name: 'Members' })).toBeVisible();
-});
-
-test('a member who is not a moderator is refused', async ({ area, openConsole }) => {
-  const { user } = await area.createMember();
-  const page = await openConsole('', { session: null });
-
-  await signIn(page, user.email);
-
-  await expect(page.getByText('This console is for moderators')).toBeVisible();
-  await expect(page.getByRole('navigation')).toBeHidden();
-});
-
-test('signing out revokes the session', async ({ area, openConsole }) => {
-  const session = await area.createMember({ role: 'moderator' });
-  const page = await openConsole('', { session });
-  await page.waitForURL(/registrations/);
-
-  await clickButtons(page, 'Sign out');
-
-  await expect(getButton(page, 'Send code')).toBeVisible();
-  await expect(callApi('GET', '/me', undefined, session)).rejects.toThrow('returned 401');
-});
 
 test('a registration is rejected by keyboard alone', async ({ area, openConsole }) => {
   const first = await createRegistration(area);

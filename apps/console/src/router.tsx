@@ -29,5 +29,6 @@ export const router = createBrowserRouter(
       ],
     },
   ],
-  { basename: import.meta.env.BASE_URL },
+  // Not BASE_URL, whose trailing slash would leave /console itself unmatched.
+  { basename: '/console' },
 );
