@@ -10,20 +10,36 @@ interface ActionTileProps {
   onPress: () => void;
   isPrimary?: boolean;
   isBusy?: boolean;
+  /** Dims the tile and is read by screen readers. onPress then explains how to enable the action. */
+  disabledReason?: string;
 }
 
-export function ActionTile({ label, icon, onPress, isPrimary, isBusy }: ActionTileProps) {
+export function ActionTile({
+  label,
+  icon,
+  onPress,
+  isPrimary,
+  isBusy,
+  disabledReason,
+}: ActionTileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const color = isPrimary ? 'onFill' : 'accentText';
+  const enabledColor = isPrimary ? 'onFill' : 'accentText';
+  const color = disabledReason ? 'textMuted' : enabledColor;
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={disabledReason}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={() => onPress()}
-      style={[styles.tile, isPrimary && styles.primary, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[
+        styles.tile,
+        isPrimary && styles.primary,
+        !!disabledReason && styles.disabled,
+        { flexBasis: MIN_TILE_WIDTH * fontScale },
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
@@ -48,4 +64,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.accentTint,
   },
   primary: { backgroundColor: colors.accentFill },
+  disabled: { backgroundColor: colors.surface },
 }));

@@ -5,15 +5,19 @@ import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faTaxi } from '@fortawesome/free-solid-svg-icons/faTaxi';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLocationIssue } from '../../../store/locationSelectors';
 import { CheckInSheet } from '../checkIn/CheckInSheet';
 import { useCheckIn } from '../checkIn/useCheckIn';
 import { ActionTile } from './ActionTile';
 import { usePlaceLinks } from './usePlaceLinks';
 
 export function PlaceActions({ place, viewer }: { place: Place; viewer?: PlaceViewer }) {
-  const { t } = useTranslation(['place', 'checkIn']);
+  const { t } = useTranslation(['place', 'checkIn', 'location']);
   const { openRoute, openRide, dialPhone } = usePlaceLinks(place);
   const { startCheckIn, isBusy, checkIn, dismissCheckIn } = useCheckIn(place, openRoute);
+  const locationIssue = useAppSelector(selectLocationIssue);
+  const isLocationDenied = locationIssue === 'denied' || locationIssue === 'blocked';
   const { phone } = place;
   return (
     <View style={styles.row}>
@@ -24,6 +28,7 @@ export function PlaceActions({ place, viewer }: { place: Place; viewer?: PlaceVi
           label={t('checkIn:action')}
           icon={faLocationDot}
           isBusy={isBusy}
+          disabledReason={isLocationDenied ? t('location:issues.denied.summary') : undefined}
           onPress={startCheckIn}
         />
       )}

@@ -92,6 +92,12 @@ it('restores the sharing switch when saving fails', async () => {
   expect(api.listRequests('patch', '/checkins/{id}')[0]?.body).toEqual({ isShared: false });
 });
 
+it('marks Check in as disabled while location access is blocked', async () => {
+  await renderPlace({}, { device: { locationPermission: 'blocked' } });
+
+  expect(await screen.findByHintText('Location access is off.')).toHaveTextContent('Check in');
+});
+
 it('explains a denied permission, then continues once it is granted', async () => {
   await renderPlace({}, { device: { locationPermission: 'denied' } });
   await pressButton('Check in');
