@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { sectionNames } from '../../apps/console/src/sections';
 import { test } from '../support/console';
 import {
   captureVariants,
@@ -9,15 +10,6 @@ import {
 } from './capture';
 import { createDemoSession, loadDemoDataset } from './datasets';
 
-const SECTIONS = [
-  'registrations',
-  'claims',
-  'reports',
-  'corrections',
-  'places',
-  'members',
-  'audit',
-];
 const STATES = ['filled', 'empty', 'loading', 'error', 'offline'] as const;
 const LIST_PATH_PATTERN = /\/moderation\/(?!summary)/;
 
@@ -36,7 +28,7 @@ async function applyState(page: Page, state: (typeof STATES)[number]) {
 }
 
 for (const locale of languages) {
-  for (const section of SECTIONS) {
+  for (const section of sectionNames) {
     for (const state of STATES) {
       test(`${section} ${state} ${locale}`, async ({ openConsole }) => {
         const session = await createDemoSession('moderator');

@@ -52,6 +52,7 @@ export const memberScreens: Screen[] = [
     device: { position: { lat: 35.735, lng: 51.408, accuracyMeters: 10 } },
     performSteps: checkIn,
   },
+  { name: 'check-in-disabled', route: 'Place', device: { locationPermission: 'blocked' } },
   { name: 'write-review', route: 'WriteReview', states: allStates },
   { name: 'write-review-draft', route: 'WriteReview', performSteps: fillReview },
   {
